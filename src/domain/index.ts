@@ -1,0 +1,2 @@
+export { computeLedger } from "./ledger/compute-ledger";
+export { parseAmount } from "./parse-amount";

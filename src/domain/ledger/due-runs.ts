@@ -1,0 +1,40 @@
+import type { Centavos } from "@/domain/money";
+
+import type { DueRun } from "./types";
+
+/** Appends `count` dues to `runs`, extending the last run when the amounts are equal. */
+export function appendDues(
+  runs: DueRun[],
+  count: number,
+  amount: Centavos,
+  unpaidAmount: Centavos,
+): void {
+  if (count <= 0) return;
+  const lastRun = runs[runs.length - 1];
+  if (lastRun?.amount === amount && lastRun.unpaidAmount === unpaidAmount) lastRun.count += count;
+  else runs.push({ firstIndex: countDues(runs), count, amount, unpaidAmount });
+}
+
+export function countDues(runs: readonly DueRun[]): number {
+  const lastRun = runs[runs.length - 1];
+  return lastRun ? lastRun.firstIndex + lastRun.count : 0;
+}
+
+/** Sums `field` over the dues before `endIndex` that have an unpaid part. */
+export function sumUnpaidDues(
+  runs: readonly DueRun[],
+  endIndex: number,
+  field: "amount" | "unpaidAmount" = "unpaidAmount",
+): Centavos {
+  return runs.reduce(
+    (sum, run) =>
+      run.unpaidAmount > 0 && run.firstIndex < endIndex
+        ? sum + run[field] * Math.min(run.count, endIndex - run.firstIndex)
+        : sum,
+    0,
+  );
+}
+
+export function findFirstUnpaidRun(runs: readonly DueRun[]): DueRun | undefined {
+  return runs.find((run) => run.unpaidAmount > 0);
+}

@@ -1,0 +1,62 @@
+import { LIMITS } from "@/domain/limits";
+import { type Centavos, scaleAmount } from "@/domain/money";
+import { type Schedule, countDatesThrough, createSchedule } from "@/domain/schedule";
+
+import type { LedgerTerms } from "./types";
+
+const RATE_SCALE = 1_000_000;
+
+/** Returns the schedule that due indexes refer to, or null for an undated debt. */
+export function getDueSchedule(terms: LedgerTerms): Schedule | null {
+  if (terms.type === "one_time" && terms.statement) return createSchedule(terms.statement.dueDate);
+  if (!terms.dueDate) return null;
+  if (terms.type === "one_time") return createSchedule(terms.dueDate);
+  const frequency = terms.type === "monthly_interest" ? "monthly" : terms.frequency;
+  return createSchedule(terms.dueDate, frequency, terms.dueDay);
+}
+
+/** Returns the length of an open-ended schedule: its dates within the supported range. */
+export function countSupportedDues(schedule: Schedule): number {
+  return countDatesThrough(schedule, LIMITS.lastDate);
+}
+
+function findChangedTerm(
+  terms: LedgerTerms,
+  field: "amount" | "interestRatePct",
+  dueIndex: number,
+): number | undefined {
+  let value: number | undefined;
+  terms.termChanges?.forEach((change) => {
+    if (change.fromIndex <= dueIndex) value = change[field] ?? value;
+  });
+  return value;
+}
+
+/** Returns a `recurring` bill's amount for due `dueIndex`, before charges. */
+export function getBillAmount(terms: LedgerTerms, dueIndex: number): Centavos {
+  return findChangedTerm(terms, "amount", dueIndex) ?? terms.startBalance;
+}
+
+/** Returns a `monthly_interest` loan's agreed payment for due `dueIndex`, if it has one. */
+export function getScheduledPayment(terms: LedgerTerms, dueIndex: number): Centavos | undefined {
+  return findChangedTerm(terms, "amount", dueIndex) ?? terms.scheduledPaymentAmount;
+}
+
+export function getInterestRatePct(terms: LedgerTerms, dueIndex: number): number {
+  return findChangedTerm(terms, "interestRatePct", dueIndex) ?? terms.interestRatePct ?? 0;
+}
+
+/** Returns `ratePct` percent of `baseAmount`, exactly rounded half-up. */
+export function computeInterest(baseAmount: Centavos, ratePct: number): Centavos {
+  return scaleAmount(baseAmount, Math.round(ratePct * RATE_SCALE), 100 * RATE_SCALE);
+}
+
+/** Returns the number of instalments that were still to pay on entry. */
+export function countOpenInstallments(terms: LedgerTerms): number {
+  return (terms.installmentCount ?? 1) - (terms.priorInstallmentCount ?? 0);
+}
+
+/** Returns the amount of every instalment but the last, which takes the remainder. */
+export function getRegularInstallment(terms: LedgerTerms): Centavos {
+  return Math.floor(terms.startBalance / countOpenInstallments(terms));
+}
