@@ -1,0 +1,3 @@
+import type { Translation } from "@/locales/types";
+
+export const help: Translation<"help"> = {};

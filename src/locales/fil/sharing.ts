@@ -1,0 +1,3 @@
+import type { Translation } from "@/locales/types";
+
+export const sharing: Translation<"sharing"> = {};

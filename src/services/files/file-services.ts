@@ -1,0 +1,74 @@
+import { Directory, File, Paths } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
+
+/** Private files, by a path relative to the documents directory, which iOS moves on update. */
+export interface FileStore {
+  writeFile(path: string, bytes: Uint8Array): Promise<void>;
+  /** Resolves to null when the file does not exist. */
+  readFile(path: string): Promise<Uint8Array | null>;
+  /** Resolves to a URI that an image view can load, or to null when the file does not exist. */
+  getFileUri(path: string): Promise<string | null>;
+  /** Resolves to the names of the files directly in `directory`. */
+  listFiles(directory: string): Promise<string[]>;
+  deleteFile(path: string): Promise<void>;
+}
+
+export interface SharedFile {
+  name: string;
+  mimeType: string;
+  bytes: Uint8Array;
+}
+
+export interface FileServices {
+  files: FileStore;
+  /** Opens the share sheet with `file`. */
+  shareFile(file: SharedFile): Promise<void>;
+}
+
+const PARTIAL_SUFFIX = ".partial";
+
+const files: FileStore = {
+  async writeFile(path, bytes) {
+    // An interrupted write must not leave a truncated file under the final name.
+    const partialFile = new File(Paths.document, path + PARTIAL_SUFFIX);
+    partialFile.create({ intermediates: true, overwrite: true });
+    await partialFile.write(bytes);
+    await partialFile.move(new File(Paths.document, path), { overwrite: true });
+  },
+  async readFile(path) {
+    const file = new File(Paths.document, path);
+    return file.exists ? file.bytes() : null;
+  },
+  async getFileUri(path) {
+    const file = new File(Paths.document, path);
+    return file.exists ? file.uri : null;
+  },
+  async listFiles(path) {
+    const directory = new Directory(Paths.document, path);
+    return directory.exists
+      ? directory.list().flatMap((entry) => (entry instanceof File ? [entry.name] : []))
+      : [];
+  },
+  async deleteFile(path) {
+    const file = new File(Paths.document, path);
+    if (file.exists) file.delete();
+  },
+};
+
+/** Empties and returns the cache directory of the file last handed to the share sheet. */
+export function resetShareDirectory(): Directory {
+  const directory = new Directory(Paths.cache, "shared");
+  if (directory.exists) directory.delete();
+  directory.create();
+  return directory;
+}
+
+async function shareFile({ name, mimeType, bytes }: SharedFile): Promise<void> {
+  const file = new File(resetShareDirectory(), name);
+  await file.write(bytes);
+  await shareAsync(file.uri, { mimeType });
+}
+
+export function createFileServices(): FileServices {
+  return { files, shareFile };
+}

@@ -1,0 +1,23 @@
+import { BackgroundTaskResult, registerTaskAsync } from "expo-background-task";
+import { defineTask } from "expo-task-manager";
+
+import { logError } from "@/lib/log-error";
+import type { FirebaseClient } from "@/services/firebase/firebase-client";
+
+const TASK_NAME = "siloy-sync";
+
+export interface NotificationServices {
+  /** Has the system run `task` periodically. Call it at module scope, before any UI mounts. */
+  defineBackgroundTask(task: () => Promise<void>): void;
+}
+
+export function createNotificationServices(_firebase: FirebaseClient): NotificationServices {
+  return {
+    defineBackgroundTask(task) {
+      defineTask(TASK_NAME, () => task().then(() => BackgroundTaskResult.Success));
+      registerTaskAsync(TASK_NAME, { minimumInterval: 15 }).catch((error) =>
+        logError("Registering the background task", error),
+      );
+    },
+  };
+}
