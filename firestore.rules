@@ -1,0 +1,339 @@
+rules_version = '2';
+
+// Anything not allowed below is denied. The field checks mirror src/domain/schemas.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    function isUser(userId) {
+      return request.auth.uid == userId;
+    }
+
+    // An ID token outlives its account by up to an hour.
+    function isWriter(userId) {
+      return isUser(userId) && !exists(/databases/$(database)/documents/deletedAccounts/$(userId));
+    }
+
+    // An upload reads each document before it creates it.
+    function isAbsent() {
+      return request.auth != null && resource == null;
+    }
+
+    function getObligation(obligationId) {
+      return get(/databases/$(database)/documents/obligations/$(obligationId)).data;
+    }
+
+    function getObligationAfter(obligationId) {
+      return getAfter(/databases/$(database)/documents/obligations/$(obligationId)).data;
+    }
+
+    function isMember(obligation) {
+      return request.auth.uid in obligation.memberIds;
+    }
+
+    function isPayer(obligation) {
+      return request.auth.uid in obligation.payerIds && !obligation.deleted;
+    }
+
+    function canReadHistory(row) {
+      return isUser(row.obligationOwnerId) || isMember(getObligation(row.obligationId));
+    }
+
+    function isInteger(value, minimum, maximum) {
+      return value is int && value >= minimum && value <= maximum;
+    }
+
+    function isText(value, minimum, maximum) {
+      return value is string && value.size() >= minimum && value.size() <= maximum;
+    }
+
+    function isId(value) {
+      return value.matches('[A-Za-z0-9_-]{1,200}');
+    }
+
+    function isAmount(value) {
+      return value is int && value > 0 && value <= 99999999999;
+    }
+
+    function isEpochTime(value) {
+      return value is int && value >= 0 && value <= 9007199254740991;
+    }
+
+    function isDate(value) {
+      return value.matches('(199[0-9]|20[0-9]{2}|2100)-((0[1-9]|1[0-2])-(0[1-9]|1[0-9]|2[0-8])|(0[13-9]|1[0-2])-(29|30)|(0[13578]|1[02])-31)|(199[26]|20([02468][048]|[13579][26]))-02-29');
+    }
+
+    function isTimeOfDay(value) {
+      return value.matches('([01][0-9]|2[0-3]):[0-5][0-9]');
+    }
+
+    function isSynced(data, id) {
+      return data.id == id && isId(id) && data.syncedAt == request.time;
+    }
+
+    function isLatestRevision(data) {
+      return isEpochTime(data.updatedAt)
+        && isId(data.revisionId)
+        && (resource == null || data.updatedAt >= resource.data.get('updatedAt', 0));
+    }
+
+    // Only a restore made after the deletion clears `deleted`.
+    function isDeletableRecord(data, id) {
+      return isSynced(data, id)
+        && isLatestRevision(data)
+        && isEpochTime(data.createdAt)
+        && isEpochTime(data.get('restoredAt', 0))
+        && data.deleted is bool
+        && (resource == null || !resource.data.deleted || data.deleted || data.restoredAt > resource.data.updatedAt);
+    }
+
+    function changesOnly(fields) {
+      return request.resource.data.diff(resource == null ? {} : resource.data).affectedKeys().hasOnly(fields);
+    }
+
+    function isChunk(data, index, chunkCount) {
+      return data.keys().hasOnly(['data'])
+        && data.data is bytes
+        && data.data.size() <= 716800
+        && index.matches('0|[1-9][0-9]{0,3}')
+        && int(index) < chunkCount;
+    }
+
+    match /users/{userId} {
+      // A Premium choice made earlier stays valid, so a lapse does not block other preferences.
+      function isAllowedChoice(data, field, freeValues, premiumValues) {
+        return data[field] in freeValues
+          || (data[field] in premiumValues && (resource.data.get('isPremium', false) || data[field] == resource.data[field]));
+      }
+
+      function isQuietHours(value) {
+        return value.keys().hasOnly(['start', 'end']) && isTimeOfDay(value.start) && isTimeOfDay(value.end);
+      }
+
+      function isProfile(data) {
+        return changesOnly(['id', 'updatedAt', 'revisionId', 'syncedAt', 'displayName', 'theme', 'accent', 'birdOutfit',
+            'hapticsOn', 'language', 'reminderTime', 'reminderLeadDays', 'quietHours', 'hideAlertAmounts'])
+          && isSynced(data, userId)
+          && isLatestRevision(data)
+          && isText(data.displayName, 0, 60)
+          && data.theme in ['system', 'light', 'dark']
+          && isAllowedChoice(data, 'accent', ['blue', 'green', 'teal', 'purple', 'terracotta'], ['rose', 'bronze', 'graphite'])
+          && isAllowedChoice(data, 'birdOutfit', ['none'], ['salakot', 'sampaguita', 'sunglasses'])
+          && data.hapticsOn is bool
+          && data.language in ['system', 'en', 'fil']
+          && isTimeOfDay(data.reminderTime)
+          && isInteger(data.reminderLeadDays, 0, 7)
+          && (!('quietHours' in data) || isQuietHours(data.quietHours))
+          && data.hideAlertAmounts is bool;
+      }
+
+      allow get: if isUser(userId);
+      allow create, update: if isWriter(userId) && isProfile(request.resource.data);
+    }
+
+    match /obligations/{obligationId} {
+      function isStatement(value) {
+        return value.keys().hasOnly(['issuedOn', 'dueDate', 'minimumDue'])
+          && isDate(value.issuedOn)
+          && isDate(value.dueDate)
+          && isInteger(value.minimumDue, 0, 99999999999);
+      }
+
+      function hasValidDescription(data) {
+        return isText(data.name, 1, 60)
+          && data.category in ['personal_loan', 'loan', 'credit_card', 'utility', 'subscription', 'installment', 'other']
+          && data.get('templateId', 'utang') in ['electricity', 'water', 'internet', 'rent', 'tuition', 'insurance', 'subscription',
+            'credit_card', 'hulugan', 'government_loan', 'five_six', 'sangla', 'paluwagan', 'utang', 'pautang']
+          && data.get('balanceType', 'payable') in ['payable', 'receivable']
+          && isText(data.get('payee', '-'), 1, 60)
+          && isText(data.get('notes', ''), 0, 2000)
+          && data.get('archived', false) is bool;
+      }
+
+      function hasValidTerms(data) {
+        return data.type in ['one_time', 'recurring', 'installment', 'monthly_interest']
+          && isAmount(data.startBalance)
+          && isAmount(data.get('principal', 1))
+          && isAmount(data.get('scheduledPaymentAmount', 1))
+          && ('dueDate' in data ? isDate(data.dueDate) : data.type == 'one_time')
+          && isDate(data.get('endDate', '2000-01-01'))
+          && isInteger(data.get('dueDay', 1), 1, 31)
+          && data.get('frequency', 'monthly') in ['daily', 'weekly', 'semi_monthly', 'monthly', 'quarterly', 'yearly']
+          && ('installmentCount' in data ? isInteger(data.installmentCount, 1, 1000) : data.type != 'installment')
+          && isInteger(data.get('priorInstallmentCount', 0), 0, data.get('installmentCount', 1000) - 1)
+          && ('interestRatePct' in data ? data.interestRatePct > 0 && data.interestRatePct <= 100 : data.type != 'monthly_interest')
+          && data.get('interestBasis', 'flat') in ['flat', 'diminishing']
+          && (!('termChanges' in data) || (data.termChanges is list && data.termChanges.size() <= 120))
+          && (!('statement' in data) || isStatement(data.statement));
+      }
+
+      function isObligation(data) {
+        return isWriter(data.ownerId)
+          && changesOnly(['id', 'createdAt', 'updatedAt', 'revisionId', 'syncedAt', 'restoredAt', 'deleted', 'ownerId', 'name',
+            'category', 'type', 'templateId', 'balanceType', 'payee', 'startBalance', 'principal', 'dueDate', 'dueDay',
+            'frequency', 'endDate', 'termChanges', 'installmentCount', 'priorInstallmentCount', 'interestRatePct',
+            'interestBasis', 'scheduledPaymentAmount', 'statement', 'notes', 'archived'])
+          && isDeletableRecord(data, obligationId)
+          && hasValidDescription(data)
+          && hasValidTerms(data);
+      }
+
+      allow get: if isAbsent();
+      allow read: if isUser(resource.data.ownerId) || isMember(resource.data);
+      allow create: if isObligation(request.resource.data);
+      allow update: if isUser(resource.data.ownerId) && isObligation(request.resource.data);
+    }
+
+    match /payments/{paymentId} {
+      function isOwnRow(rowId, obligationId) {
+        let row = getAfter(/databases/$(database)/documents/payments/$(rowId)).data;
+        return isUser(row.recordedBy) && row.obligationId == obligationId;
+      }
+
+      function isPayerKind(data, obligation) {
+        return data.kind == 'void'
+          ? isOwnRow(data.voidedPaymentId, data.obligationId)
+          : data.kind == 'payment' || obligation.type == 'recurring';
+      }
+
+      function canRecord(data) {
+        let obligation = getObligationAfter(data.obligationId);
+        return data.obligationOwnerId == obligation.ownerId
+          && (isUser(obligation.ownerId) || (isPayer(obligation) && isPayerKind(data, obligation)));
+      }
+
+      function isPayment(data) {
+        return data.keys().hasOnly(['id', 'createdAt', 'syncedAt', 'obligationId', 'obligationOwnerId', 'recordedBy', 'kind',
+            'amount', 'paidOn', 'method', 'note', 'reason', 'voidedPaymentId', 'targetDueDate', 'origin'])
+          && isSynced(data, paymentId)
+          && isEpochTime(data.createdAt)
+          && data.kind in ['payment', 'waiver', 'charge', 'void']
+          && isAmount(data.amount)
+          && isDate(data.paidOn)
+          && isText(data.get('method', '-'), 1, 60)
+          && isText(data.get('note', ''), 0, 2000)
+          && data.get('reason', 'fee') in ['statement', 'skip', 'close', 'bill_difference', 'fee']
+          && (data.kind == 'void' ? isId(data.voidedPaymentId) : !('voidedPaymentId' in data))
+          && isDate(data.get('targetDueDate', '2000-01-01'))
+          && data.get('origin', 'import') in ['restore', 'import'];
+      }
+
+      allow get: if isAbsent() || isUser(resource.data.recordedBy);
+      allow read: if canReadHistory(resource.data);
+      allow create: if isWriter(request.resource.data.recordedBy) && isPayment(request.resource.data) && canRecord(request.resource.data);
+    }
+
+    match /receipts/{receiptId} {
+      function canUpload(receipt) {
+        let obligation = getObligationAfter(receipt.obligationId);
+        return isWriter(receipt.uploadedBy)
+          && receipt.obligationOwnerId == obligation.ownerId
+          && (isUser(obligation.ownerId) || isPayer(obligation));
+      }
+
+      function isReceipt(data) {
+        return data.keys().hasOnly(['id', 'createdAt', 'syncedAt', 'paymentId', 'obligationId', 'obligationOwnerId', 'uploadedBy',
+            'sizeBytes', 'chunkCount', 'width', 'height'])
+          && isSynced(data, receiptId)
+          && isEpochTime(data.createdAt)
+          && isId(data.paymentId)
+          && isInteger(data.sizeBytes, 1, 2000000)
+          && isInteger(data.chunkCount, 1, 3)
+          && isInteger(data.width, 1, 1600)
+          && isInteger(data.height, 1, 1600);
+      }
+
+      function getReceipt() {
+        return get(/databases/$(database)/documents/receipts/$(receiptId)).data;
+      }
+
+      allow get: if isAbsent() || isUser(resource.data.uploadedBy);
+      allow read: if canReadHistory(resource.data);
+      allow create: if isReceipt(request.resource.data) && canUpload(request.resource.data);
+
+      match /chunks/{index} {
+        allow read: if canReadHistory(getReceipt());
+        allow create: if canUpload(getReceipt()) && isChunk(request.resource.data, index, getReceipt().chunkCount);
+        // A retry after a lost acknowledgement writes the same bytes again.
+        allow update: if canUpload(getReceipt()) && request.resource.data == resource.data;
+      }
+    }
+
+    match /reminders/{reminderId} {
+      function isReminder(data) {
+        return isWriter(data.userId)
+          && data.keys().hasOnly(['id', 'createdAt', 'updatedAt', 'revisionId', 'syncedAt', 'restoredAt', 'deleted', 'obligationId',
+            'userId', 'firstAt', 'anchorDueDate', 'repeat', 'everyHours', 'leadDays', 'untilPaid', 'active'])
+          && isDeletableRecord(data, reminderId)
+          && isId(data.obligationId)
+          && data.firstAt.matches('.{10}T.{5}')
+          && isDate(data.firstAt[0:10])
+          && isTimeOfDay(data.firstAt[11:16])
+          && isDate(data.get('anchorDueDate', '2000-01-01'))
+          && data.repeat in ['none', 'hourly_n', 'daily', 'weekly', 'monthly']
+          && ('everyHours' in data ? isInteger(data.everyHours, 1, 24) : data.repeat != 'hourly_n')
+          && isInteger(data.leadDays, 0, 7)
+          && data.untilPaid is bool
+          && data.active is bool;
+      }
+
+      allow get: if isAbsent();
+      allow read: if isUser(resource.data.userId);
+      allow create: if isReminder(request.resource.data);
+      allow update: if isUser(resource.data.userId) && isReminder(request.resource.data);
+    }
+
+    match /budgetEntries/{entryId} {
+      function isBudgetEntry(data) {
+        return isWriter(data.ownerId)
+          && data.keys().hasOnly(['id', 'createdAt', 'updatedAt', 'revisionId', 'syncedAt', 'restoredAt', 'deleted', 'ownerId', 'kind',
+            'name', 'amount', 'frequency', 'startDate', 'dueDay', 'endDate'])
+          && isDeletableRecord(data, entryId)
+          && data.kind in ['income', 'expense']
+          && isText(data.name, 1, 60)
+          && isAmount(data.amount)
+          && data.frequency in ['once', 'weekly', 'semi_monthly', 'monthly']
+          && isDate(data.startDate)
+          && isInteger(data.get('dueDay', 1), 1, 31)
+          && isDate(data.get('endDate', '2000-01-01'));
+      }
+
+      allow get: if isAbsent();
+      allow read: if isUser(resource.data.ownerId);
+      allow create: if isBudgetEntry(request.resource.data);
+      allow update: if isUser(resource.data.ownerId) && isBudgetEntry(request.resource.data);
+    }
+
+    match /devices/{deviceId} {
+      function isDevice(data) {
+        return isWriter(data.userId) && data.keys().hasOnly(['userId', 'updatedAt']) && isEpochTime(data.updatedAt);
+      }
+
+      allow read, delete: if isUser(resource.data.userId);
+      allow create: if isDevice(request.resource.data);
+      allow update: if isUser(resource.data.userId) && isDevice(request.resource.data);
+    }
+
+    match /pushMessages/{messageId} {
+      allow read, delete: if isUser(resource.data.userId);
+    }
+
+    match /deletedAccounts/{userId} {
+      allow get: if isUser(userId);
+    }
+
+    match /shares/{shareId} {
+      allow read: if isUser(resource.data.ownerId) || isUser(resource.data.memberId);
+    }
+
+    match /referrals/{referralId} {
+      allow read: if isUser(resource.data.referrerId);
+    }
+
+    match /commissions/{commissionId} {
+      allow read: if isUser(resource.data.referrerId);
+    }
+
+    match /payouts/{payoutId} {
+      allow read: if isUser(resource.data.userId);
+    }
+  }
+}

@@ -1,0 +1,46 @@
+import { createContext, useContext } from "react";
+
+import { useStore } from "zustand";
+
+import type { Account } from "@/data/session/account";
+import type { Session } from "@/data/session/session";
+import type { AccountState } from "@/data/store/account-state";
+import type { SyncStatus } from "@/data/sync/sync-engine";
+import type { CalendarDate } from "@/domain/calendar-date";
+import type { ObligationItem } from "@/domain/ledger/summary";
+
+export const SessionContext = createContext<Session | null>(null);
+export const AccountContext = createContext<Account | null>(null);
+
+export function useSession(): Session {
+  const session = useContext(SessionContext);
+  if (!session) throw new Error("useSession requires a SessionContext provider");
+  return session;
+}
+
+export function useAccount(): Account {
+  const account = useContext(AccountContext);
+  if (!account) throw new Error("useAccount requires an AccountContext provider");
+  return account;
+}
+
+/** `selector` must return a stable value: a primitive or a part of the state, not a new object. */
+export function useAccountState<Selection>(
+  selector: (state: AccountState) => Selection,
+): Selection {
+  return useStore(useAccount().store.state, selector);
+}
+
+/** Returns the device's date, which changes at midnight and on foreground. */
+export function useToday(): CalendarDate {
+  return useAccountState((state) => state.today);
+}
+
+/** Returns undefined when the obligation is deleted, unknown or no longer shared with the user. */
+export function useObligationItem(obligationId: string | undefined): ObligationItem | undefined {
+  return useAccountState((state) => (obligationId ? state.itemsById.get(obligationId) : undefined));
+}
+
+export function useSyncStatus(): SyncStatus {
+  return useStore(useAccount().sync.state, (state) => state.status);
+}

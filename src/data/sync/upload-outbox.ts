@@ -1,0 +1,125 @@
+import type { AccountStore } from "@/data/store/account-store";
+import { canOverwrite } from "@/data/store/revisions";
+import {
+  COLLECTION_SCHEMAS,
+  type MutableRecord,
+  type OutboxEntry,
+  SERVER_FIELDS,
+  WRITABLE_COLLECTIONS,
+} from "@/data/store/tables";
+import { withTimeout } from "@/lib/async/with-timeout";
+import { AuthError } from "@/services/auth-gateway";
+import type { BackendServices } from "@/services/core-services";
+import {
+  PermissionDeniedError,
+  type RemoteDocument,
+  type RemoteWrite,
+} from "@/services/remote-database";
+
+import { type UploadResult, stageUploadResults } from "./stage-upload-results";
+
+/** Security rules may read 20 documents per transaction; each record needs about one. */
+const MAXIMUM_BATCH_SIZE = 15;
+const TRANSACTION_TIMEOUT_MS = 15_000;
+
+type UploadServices = Pick<BackendServices, "auth" | "database">;
+
+interface Attempt {
+  isDenied: boolean;
+  /** Empty when the read itself was denied. */
+  results: UploadResult[];
+}
+
+function decideOutcome(entry: OutboxEntry, document: RemoteDocument | null): UploadResult {
+  const { collection, record } = entry;
+  const remote = document ? COLLECTION_SCHEMAS[collection].safeParse(document).data : undefined;
+  if (!remote) return { entry, outcome: "written" };
+  if (!("revisionId" in record) || record.revisionId === (remote as MutableRecord).revisionId)
+    return { entry, outcome: "present", remote };
+  return {
+    entry,
+    outcome: canOverwrite(record, remote as MutableRecord) ? "written" : "superseded",
+    remote,
+  };
+}
+
+/** Lists every field that the app owns, so that the merge also deletes the absent ones. */
+function toRemoteWrite({ collection, record }: OutboxEntry): RemoteWrite {
+  const values: Record<string, unknown> = record;
+  const fieldNames = Object.keys(COLLECTION_SCHEMAS[collection].shape).filter(
+    (name) => !SERVER_FIELDS[collection]?.includes(name),
+  );
+  return {
+    collection,
+    id: record.id,
+    fields: Object.fromEntries(fieldNames.map((name) => [name, values[name]])),
+  };
+}
+
+async function attemptUpload(
+  entries: readonly OutboxEntry[],
+  userId: string,
+  { auth, database }: UploadServices,
+): Promise<Attempt> {
+  const assertSignedIn = (): void => {
+    if (auth.getCurrentUser()?.userId !== userId) throw new AuthError("session_expired");
+  };
+  assertSignedIn();
+  let results: UploadResult[] = [];
+  const keys = entries.map(({ collection, record }) => ({ collection, id: record.id }));
+  const transaction = database.runTransaction(keys, (documents) => {
+    results = entries.map((entry, index) => decideOutcome(entry, documents[index] ?? null));
+    return results
+      .filter(({ outcome }) => outcome === "written")
+      .map(({ entry }) => toRemoteWrite(entry));
+  });
+  try {
+    await withTimeout(transaction, TRANSACTION_TIMEOUT_MS);
+    return { isDenied: false, results };
+  } catch (error) {
+    if (!(error instanceof PermissionDeniedError)) throw error;
+    assertSignedIn();
+    return { isDenied: true, results };
+  }
+}
+
+/**
+ * Uploads one record of a denied batch. A stale read and an expired token are denied too, so a
+ * refusal takes two denials against the same remote revision, with a token refresh between them.
+ */
+async function uploadSingle(
+  entry: OutboxEntry,
+  userId: string,
+  services: UploadServices,
+): Promise<UploadResult[]> {
+  const firstAttempt = await attemptUpload([entry], userId, services);
+  if (!firstAttempt.isDenied) return firstAttempt.results;
+  await services.auth.refreshToken();
+  const secondAttempt = await attemptUpload([entry], userId, services);
+  if (!secondAttempt.isDenied) return secondAttempt.results;
+
+  const remote = secondAttempt.results[0]?.remote;
+  if (JSON.stringify(remote) !== JSON.stringify(firstAttempt.results[0]?.remote))
+    throw new Error(`${entry.id} changed remotely between two denied uploads`);
+  return [{ entry, outcome: "refused", remote }];
+}
+
+/** Uploads the entries that are in the outbox now. Rejects on a failure that the caller should retry later. */
+export async function uploadOutbox(store: AccountStore, services: UploadServices): Promise<void> {
+  const { database } = store;
+  const commitResults = (results: UploadResult[]): Promise<void> =>
+    store.commitBatch((batch) => stageUploadResults(batch, results, store.services));
+
+  const unorderedEntries = [...database.getTable("outbox").values()];
+  const entries = WRITABLE_COLLECTIONS.flatMap((collection) =>
+    unorderedEntries.filter((entry) => entry.collection === collection),
+  );
+  for (let start = 0; start < entries.length; start += MAXIMUM_BATCH_SIZE) {
+    const batchEntries = entries.slice(start, start + MAXIMUM_BATCH_SIZE);
+    const { isDenied, results } = await attemptUpload(batchEntries, database.userId, services);
+    if (!isDenied) await commitResults(results);
+    else
+      for (const entry of batchEntries)
+        await commitResults(await uploadSingle(entry, database.userId, services));
+  }
+}
