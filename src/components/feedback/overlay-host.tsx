@@ -1,0 +1,46 @@
+import { type ReactElement, type ReactNode, useEffect } from "react";
+
+import { View } from "react-native";
+
+import { StyleSheet } from "react-native-unistyles";
+
+import { Dialog } from "./dialog";
+import { closeDialog, closeSheet, useOverlayStore } from "./overlays";
+import { Sheet } from "./sheet";
+import { Toast } from "./toast";
+
+/** Renders the sheet, the dialog and the toast above `children`, in the same view hierarchy. */
+export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
+  const { toast, dialog, sheet } = useOverlayStore();
+  useEffect(
+    () => () => {
+      closeDialog();
+      closeSheet();
+    },
+    [],
+  );
+
+  return (
+    <View style={styles.container}>
+      <View
+        style={styles.container}
+        collapsable={false}
+        aria-hidden={dialog !== null || sheet !== null}
+      >
+        {children}
+      </View>
+      {toast && <Toast toast={toast} />}
+      {sheet && !dialog && (
+        <Sheet
+          key={sheet.key}
+          title={sheet.title}
+          content={sheet.content}
+          actions={sheet.actions}
+        />
+      )}
+      {dialog && <Dialog {...dialog} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ container: { flex: 1 } });

@@ -1,0 +1,68 @@
+import type { ReactElement } from "react";
+
+import { useTranslation } from "react-i18next";
+
+import { Screen, type ScreenProps } from "@/components/layout/screen";
+import { AppText } from "@/components/ui/app-text";
+import { Banner } from "@/components/ui/banner";
+import { Button } from "@/components/ui/button";
+
+import type { FormSubmission } from "./use-app-form";
+
+interface SubmitButtonProps {
+  form: FormSubmission;
+  /** Defaults to "Save". */
+  submitLabel?: string;
+  isDestructive?: boolean;
+}
+
+/** The submit button, with the error of a failed save above it. */
+export function SubmitButton({
+  form,
+  submitLabel,
+  isDestructive,
+}: SubmitButtonProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      {!!form.saveError && <Banner tone="danger" message={form.saveError} />}
+      <Button
+        label={submitLabel ?? t("actions.save")}
+        variant={isDestructive ? "danger" : "primary"}
+        isBusy={form.isSaving}
+        onPress={form.submit}
+      />
+    </>
+  );
+}
+
+interface FormScreenProps extends Omit<ScreenProps, "footer">, SubmitButtonProps {
+  /** A live sentence that says what saving will do. */
+  preview?: string;
+}
+
+export function FormScreen({
+  form,
+  submitLabel,
+  isDestructive,
+  preview,
+  ...screenProps
+}: FormScreenProps): ReactElement {
+  const footer = (
+    <>
+      {!!preview && (
+        <AppText
+          variant="footnote"
+          color="muted"
+          align="center"
+          aria-live="polite"
+          testID="form-preview"
+        >
+          {preview}
+        </AppText>
+      )}
+      <SubmitButton form={form} submitLabel={submitLabel} isDestructive={isDestructive} />
+    </>
+  );
+  return <Screen kind="modal" {...screenProps} footer={footer} />;
+}

@@ -1,0 +1,102 @@
+import { type ComponentRef, type ReactElement, type ReactNode, type Ref, useState } from "react";
+
+import { TextInput, type TextInputProps, View } from "react-native";
+
+import { useTranslation } from "react-i18next";
+import { StyleSheet, useUnistyles } from "react-native-unistyles";
+
+import { Icon } from "@/components/ui/icon";
+import { IconButton } from "@/components/ui/icon-button";
+
+import { InputBody } from "./field";
+
+export interface TextBoxProps extends Omit<TextInputProps, "style"> {
+  /** The input's accessible name. */
+  label: string;
+  ref?: Ref<ComponentRef<typeof TextInput>>;
+  isInvalid?: boolean;
+  isLarge?: boolean;
+  prefix?: ReactNode;
+  suffix?: ReactNode;
+}
+
+/** A carded text input that is not bound to a form. */
+export function TextBox({
+  label,
+  isInvalid,
+  isLarge,
+  prefix,
+  suffix,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextBoxProps): ReactElement {
+  const { theme } = useUnistyles();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <InputBody isInvalid={isInvalid} isFocused={isFocused}>
+      {!!prefix && <View>{prefix}</View>}
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={theme.colors.muted}
+        {...inputProps}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[styles.input, isLarge && styles.large, inputProps.multiline && styles.multiline]}
+      />
+      {!!suffix && <View style={styles.suffix}>{suffix}</View>}
+    </InputBody>
+  );
+}
+
+export function SearchBox(
+  props: Pick<TextBoxProps, "label" | "autoFocus"> & {
+    value: string;
+    onChangeText: (text: string) => void;
+  },
+): ReactElement {
+  const { t } = useTranslation();
+  const { label, value, onChangeText } = props;
+  const clearButton = value !== "" && (
+    <IconButton
+      icon="close"
+      label={t("actions.clear", { label })}
+      onPress={() => onChangeText("")}
+    />
+  );
+  return (
+    <TextBox
+      {...props}
+      placeholder={label}
+      autoCorrect={false}
+      enterKeyHint="search"
+      prefix={<Icon name="search-outline" color="muted" size={18} />}
+      suffix={clearButton}
+    />
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    paddingVertical: 14,
+    fontSize: theme.size.inputFont,
+    color: theme.colors.text,
+    outlineWidth: 0,
+    outlineStyle: "solid",
+  },
+  large: {
+    paddingVertical: theme.spacing.md,
+    fontSize: theme.typography.title.fontSize,
+    fontWeight: "700",
+  },
+  multiline: { minHeight: 88, textAlignVertical: "top" },
+  suffix: { minWidth: theme.size.touchTarget, marginRight: -10, alignItems: "center" },
+}));

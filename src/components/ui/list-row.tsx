@@ -1,0 +1,123 @@
+import type { ReactElement, ReactNode } from "react";
+
+import { View } from "react-native";
+
+import { StyleSheet } from "react-native-unistyles";
+
+import type { ColorName, Tone } from "@/styles/themes";
+
+import { AppText } from "./app-text";
+import { Icon, type IconName } from "./icon";
+import { IconTile } from "./icon-tile";
+import { Touchable } from "./touchable";
+
+export interface ListRowProps {
+  icon?: IconName;
+  tone?: Tone;
+  title: string;
+  subtitle?: string;
+  /** The right column's first line, usually an amount. */
+  value?: string;
+  valueColor?: ColorName;
+  /** The right column's second line, usually a date. `detailColor` also makes it bold. */
+  detail?: string;
+  detailColor?: ColorName;
+  /** A line below both columns. */
+  footer?: ReactNode;
+  /** A separate control at the end of the row, outside its pressable area. */
+  accessory?: ReactNode;
+  hasChevron?: boolean;
+  onPress?: () => void;
+  onLongPress?: () => void;
+  testID?: string;
+}
+
+/** A flat two-column row with an inset divider. */
+export function ListRow({
+  icon,
+  tone,
+  title,
+  subtitle,
+  value,
+  valueColor,
+  detail,
+  detailColor,
+  footer,
+  accessory,
+  hasChevron,
+  onPress,
+  onLongPress,
+  testID,
+}: ListRowProps): ReactElement {
+  const content = (
+    <>
+      {icon && <IconTile name={icon} tone={tone} />}
+      <View style={styles.lines}>
+        <View style={styles.line}>
+          <AppText variant="bodyStrong" style={styles.leading}>
+            {title}
+          </AppText>
+          {!!value && (
+            <AppText variant="bodyStrong" color={valueColor}>
+              {value}
+            </AppText>
+          )}
+        </View>
+        {!!(subtitle || detail) && (
+          <View style={styles.line}>
+            <AppText variant="caption" color="muted" style={styles.leading}>
+              {subtitle}
+            </AppText>
+            {!!detail && (
+              <AppText
+                variant={detailColor ? "captionStrong" : "caption"}
+                color={detailColor ?? "muted"}
+              >
+                {detail}
+              </AppText>
+            )}
+          </View>
+        )}
+        {footer}
+      </View>
+      {hasChevron && <Icon name="chevron-forward" color="muted" size={18} />}
+    </>
+  );
+  return (
+    <View style={styles.row} testID={testID}>
+      {onPress ? (
+        <Touchable onPress={onPress} onLongPress={onLongPress} style={styles.content}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.content}>{content}</View>
+      )}
+      {accessory}
+      <View style={styles.divider(icon !== undefined)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  row: { flexDirection: "row", alignItems: "center", gap: theme.spacing.md },
+  content: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: theme.spacing.md,
+    minHeight: theme.size.control,
+    paddingVertical: 10,
+  },
+  lines: { flex: 1, gap: 2 },
+  // The right column moves below the left one when large text leaves the left too narrow.
+  line: { flexDirection: "row", flexWrap: "wrap", columnGap: theme.spacing.md },
+  leading: { flexGrow: 1, flexBasis: 96, minWidth: 0 },
+  divider: (isInset: boolean) => ({
+    position: "absolute",
+    bottom: 0,
+    right: 0,
+    left: isInset ? theme.size.tile + theme.spacing.md : 0,
+    height: 1,
+    backgroundColor: theme.colors.border,
+  }),
+}));

@@ -1,0 +1,35 @@
+import type { ReactElement } from "react";
+
+import type { ColorName } from "@/styles/themes";
+
+import { AppText } from "./app-text";
+import { Row } from "./stack";
+
+interface ValueLineProps {
+  label: string;
+  value: string;
+  valueColor?: ColorName;
+  /** Emphasises the label, for the result of a sum. */
+  isTotal?: boolean;
+  testID?: string;
+}
+
+/** A label and its value on one line of a card. */
+export function ValueLine({
+  label,
+  value,
+  valueColor,
+  isTotal,
+  testID,
+}: ValueLineProps): ReactElement {
+  return (
+    <Row justify="space-between" gap="xs" isWrapping>
+      <AppText variant={isTotal ? "bodyStrong" : "body"} color={isTotal ? "text" : "muted"}>
+        {label}
+      </AppText>
+      <AppText variant="bodyStrong" color={valueColor} testID={testID}>
+        {value}
+      </AppText>
+    </Row>
+  );
+}
