@@ -1,0 +1,5 @@
+import type { FunctionDependencies } from "../dependencies";
+
+export function createAccountFunctions(_dependencies: FunctionDependencies): object {
+  return {};
+}

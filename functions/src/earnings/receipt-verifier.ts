@@ -1,0 +1,3 @@
+export type ReceiptVerifier = object;
+
+export const refusingReceiptVerifier: ReceiptVerifier = {};

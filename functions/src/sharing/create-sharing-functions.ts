@@ -1,0 +1,5 @@
+import type { FunctionDependencies } from "../dependencies";
+
+export function createSharingFunctions(_dependencies: FunctionDependencies): object {
+  return {};
+}

@@ -1,0 +1,1 @@
+export { ObligationListScreen as default } from "@/features/obligations/screens/obligation-list-screen";

@@ -1,0 +1,14 @@
+import type { ReactElement } from "react";
+
+import { useTranslation } from "react-i18next";
+
+import { Screen } from "@/components/layout/screen";
+
+export function BudgetScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen kind="tab" title={t("tabs.budget")}>
+      {null}
+    </Screen>
+  );
+}

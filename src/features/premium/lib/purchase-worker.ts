@@ -1,0 +1,5 @@
+import type { Account, AccountWorker } from "@/data/session/account";
+
+export function startPurchaseWorker(_account: Account): AccountWorker {
+  return { stop: () => undefined };
+}
