@@ -1,0 +1,3 @@
+import type { ReceiptVerifier } from "../../functions/src/earnings/receipt-verifier";
+
+export const fakeReceiptVerifier: ReceiptVerifier = {};

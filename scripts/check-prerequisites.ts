@@ -1,0 +1,3 @@
+import { requirePrerequisites } from "./lib/prerequisites";
+
+requirePrerequisites(["node", "firebase", "java", "chromium"]);
