@@ -9,11 +9,9 @@ export const MINIMUM_PASSWORD_LENGTH = 8;
 
 export const currentPasswordField = z.string().min(1, { error: () => i18n.t("fields.required") });
 
-export const newPasswordField = z
-  .string()
-  .min(MINIMUM_PASSWORD_LENGTH, {
-    error: () => i18n.t("auth:errors.passwordTooShort", { minimum: MINIMUM_PASSWORD_LENGTH }),
-  });
+export const newPasswordField = z.string().min(MINIMUM_PASSWORD_LENGTH, {
+  error: () => i18n.t("auth:errors.passwordTooShort", { minimum: MINIMUM_PASSWORD_LENGTH }),
+});
 
 export function describeAuthError(error: unknown): string {
   return error instanceof AuthError
