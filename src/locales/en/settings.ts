@@ -1,1 +1,131 @@
-export const settings = {} as const;
+export const settings = {
+  sections: {
+    preferences: "Preferences",
+    data: "Your data",
+    support: "Support",
+    account: "Account and security",
+  },
+  links: {
+    premium: "Premium",
+    reminders: "Reminders",
+    invites: "Invites",
+    backup: "Backup and restore",
+    importExport: "Import and export",
+    help: "Help",
+    about: "About",
+    privacy: "Privacy",
+    terms: "Terms",
+  },
+  profile: {
+    title: "Edit name",
+    addName: "Add your name",
+    premiumBadge: "Premium member",
+    hint: "The people you share debts and bills with see this name.",
+    saved: "Name saved",
+  },
+  appearance: {
+    title: "Appearance",
+    theme: "Theme",
+    themes: { system: "System", light: "Light", dark: "Dark" },
+    accent: "Accent colour",
+    accents: {
+      blue: "Blue",
+      green: "Green",
+      teal: "Teal",
+      purple: "Purple",
+      terracotta: "Terracotta",
+      rose: "Rose",
+      bronze: "Bronze",
+      graphite: "Graphite",
+    },
+    outfit: "Siloy's outfit",
+    outfits: {
+      none: "Classic",
+      salakot: "Salakot",
+      sampaguita: "Sampaguita",
+      sunglasses: "Shades",
+    },
+    premiumOption: "{{name}}, with Premium",
+    premiumHint: "Colours and outfits with a lock come with Premium.",
+    previewTitle: "Make Siloy yours",
+    previewMessage: "Your choices follow you to every phone you sign in on.",
+  },
+  language: {
+    title: "Language",
+    options: { system: "Phone's language", en: "English", fil: "Filipino" },
+  },
+  haptics: { title: "Haptics", description: "A light buzz when you tap" },
+  sync: {
+    statuses: {
+      synced: "Everything is synced",
+      syncing: "Syncing…",
+      offline: "You're offline",
+      unauthenticated: "Sync is paused",
+    },
+    descriptions: {
+      synced: "Saved on this phone and in your account",
+      syncing: "Checking for changes",
+      offline: "Siloy will sync when you're back online",
+      unauthenticated: "Enter your password to continue",
+    },
+    pendingChanges_one: "{{count}} change waiting to sync",
+    pendingChanges_other: "{{count}} changes waiting to sync",
+    pendingReceipts_one: "{{count}} receipt waiting to upload",
+    pendingReceipts_other: "{{count}} receipts waiting to upload",
+    syncNow: "Sync now",
+    succeeded: "You're up to date",
+    failed: "Couldn't sync just now. Your changes are safe on this phone.",
+  },
+  resumeSync: {
+    title: "Sign in again",
+    message:
+      "This phone's sign-in has ended, which happens when the password is changed. Enter the password for {{email}} to sync again. Nothing on this phone is lost.",
+  },
+  password: {
+    title: "Change password",
+    current: "Current password",
+    new: "New password",
+    incorrect: "That's not your current password.",
+    unchanged: "Choose a password that's different from your current one.",
+    note: "Your other phones will ask for the new password before they sync again.",
+    changed: "Password changed",
+    resetSent: "We sent a reset link to {{email}}. Check your inbox and spam.",
+  },
+  signOut: {
+    label: "Sign out",
+    title: "Sign out of Siloy?",
+    message: "Reminders stop on this phone until you sign in again.",
+    unsyncedTitle: "Sign out before syncing?",
+    unsyncedMessage:
+      "{{pending}}\n\nWhat hasn't synced stays on this phone only, and is sent the next time you sign in here. Reminders stop until then.",
+  },
+  deletion: {
+    title: "Delete account",
+    warningTitle: "This can't be undone",
+    warning:
+      "{{email}} and its data will be erased from Siloy and from every phone that's signed in.",
+    consequences: {
+      data: {
+        title: "Your records are erased",
+        description: "Debts, bills, payments, receipts, reminders, budget and cloud backups.",
+      },
+      sharing: {
+        title: "Sharing ends",
+        description:
+          "Payments you recorded on other people's debts stay, so their balances are right.",
+      },
+      subscription: {
+        title: "A subscription isn't cancelled",
+        description: "If you pay for Premium, cancel it in the App Store or Google Play.",
+      },
+    },
+    exportFirst: "Export a copy first",
+    passwordHint: "Enter your password to confirm that it's you.",
+    submit: "Delete my account",
+    confirmTitle: "Delete your account for good?",
+    confirm: "Delete forever",
+    payoutOpen:
+      "You have a payout on its way. You can delete your account once it's sent or rejected.",
+    deleted: "Your account was deleted, and its data was erased from this phone.",
+  },
+} as const;

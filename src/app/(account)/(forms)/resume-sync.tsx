@@ -1,0 +1,1 @@
+export { ResumeSyncScreen as default } from "@/features/settings/screens/resume-sync-screen";

@@ -1,0 +1,39 @@
+import type { ReactElement } from "react";
+
+import { router } from "expo-router";
+
+import { useTranslation } from "react-i18next";
+
+import { Bird } from "@/components/bird/bird";
+import { AppText } from "@/components/ui/app-text";
+import { Card } from "@/components/ui/card";
+import { Icon } from "@/components/ui/icon";
+import { Column, Row } from "@/components/ui/stack";
+import { useAccount, useAccountState } from "@/data/hooks/use-account";
+
+export function ProfileCard(): ReactElement {
+  const { t } = useTranslation("settings");
+  const { email } = useAccount();
+  const { displayName, isPremium } = useAccountState((state) => state.profile);
+  return (
+    <Card variant="hero" onPress={() => router.navigate("/edit-name")} testID="profile-card">
+      <Row gap="md">
+        <Bird pose="calm" size={56} />
+        <Column gap="none" isFlexible>
+          {isPremium && (
+            <AppText variant="label" color="onHeroMuted">
+              {t("profile.premiumBadge")}
+            </AppText>
+          )}
+          <AppText variant="heading" color="onHero">
+            {displayName || t("profile.addName")}
+          </AppText>
+          <AppText variant="footnote" color="onHeroMuted">
+            {email}
+          </AppText>
+        </Column>
+        <Icon name="create-outline" color="onHeroMuted" />
+      </Row>
+    </Card>
+  );
+}
