@@ -1,0 +1,35 @@
+import type { DocumentReference, Firestore, Query, Transaction } from "firebase-admin/firestore";
+import type { z } from "zod";
+
+import { type Earnings, commissionSchema, payoutSchema } from "@/domain/earnings/records";
+
+export async function readDocument<Value>(
+  transaction: Transaction,
+  reference: DocumentReference,
+  schema: z.ZodType<Value>,
+): Promise<Value | undefined> {
+  const snapshot = await transaction.get(reference);
+  return snapshot.exists ? schema.parse(snapshot.data()) : undefined;
+}
+
+export async function readQuery<Value>(
+  transaction: Transaction,
+  query: Query,
+  schema: z.ZodType<Value>,
+): Promise<Value[]> {
+  return (await transaction.get(query)).docs.map((snapshot) => schema.parse(snapshot.data()));
+}
+
+/** Transactions are serialisable, so the result holds until `transaction` commits. */
+export async function readEarnings(
+  firestore: Firestore,
+  transaction: Transaction,
+  userId: string,
+): Promise<Earnings> {
+  const commissions = firestore.collection("commissions").where("referrerId", "==", userId);
+  const payouts = firestore.collection("payouts").where("userId", "==", userId);
+  return {
+    commissions: await readQuery(transaction, commissions, commissionSchema),
+    payouts: await readQuery(transaction, payouts, payoutSchema),
+  };
+}
