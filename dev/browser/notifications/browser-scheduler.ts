@@ -1,0 +1,79 @@
+import type {
+  NotificationRequest,
+  NotificationResponse,
+  NotificationScheduler,
+} from "@/services/notifications/notification-scheduler";
+
+import { renderTray } from "./notification-tray";
+import { readSystemState, updateSystemState } from "./system-state";
+
+const POLL_INTERVAL_MS = 1_000;
+const TRAY_CAPACITY = 50;
+
+function omitRequest(requests: NotificationRequest[], id: string): NotificationRequest[] {
+  return requests.filter((request) => request.id !== id);
+}
+
+/** Local notifications in a page, with iOS's capacity. Those due while it was closed fire on load. */
+export function createBrowserScheduler(): NotificationScheduler {
+  let responseListener: ((response: NotificationResponse) => void) | undefined;
+
+  const refreshTray = (): void =>
+    renderTray(readSystemState(), ({ id, subject }, action) => {
+      updateSystemState({ delivered: omitRequest(readSystemState().delivered, id) });
+      refreshTray();
+      if (!action) return;
+      if (responseListener) responseListener({ action, subject });
+      else updateSystemState({ unhandledResponse: { action, subject } });
+    });
+
+  const deliverDueRequests = (): void => {
+    const { pending, delivered, status } = readSystemState();
+    const dueRequests = pending.filter((request) => request.fireAt <= Date.now());
+    if (dueRequests.length === 0) return;
+    updateSystemState({ pending: pending.filter((request) => !dueRequests.includes(request)) });
+    if (status !== "granted") return;
+    updateSystemState({ delivered: [...delivered, ...dueRequests].slice(-TRAY_CAPACITY) });
+    refreshTray();
+  };
+
+  refreshTray();
+  deliverDueRequests();
+  setInterval(deliverDueRequests, POLL_INTERVAL_MS);
+
+  return {
+    capacity: 60,
+    requiresRearming: false,
+    async getPermissions() {
+      const { status, allowsExactAlarms } = readSystemState();
+      return { status, allowsExactAlarms };
+    },
+    requestPermission: async () => updateSystemState({ status: readSystemState().promptResult }),
+    requestExactAlarms: async () => updateSystemState({ allowsExactAlarms: true }),
+    applyLabels: async (labels) => updateSystemState({ labels }),
+    listPending: async () => readSystemState().pending,
+    async scheduleNotification(request) {
+      const pending = [...omitRequest(readSystemState().pending, request.id), request];
+      updateSystemState({ pending: pending.sort((left, right) => left.fireAt - right.fireAt) });
+      deliverDueRequests();
+    },
+    async cancelNotification(id) {
+      // A throttled tab polls late, whereas a phone would have delivered these already.
+      deliverDueRequests();
+      updateSystemState({ pending: omitRequest(readSystemState().pending, id) });
+    },
+    async clearNotifications() {
+      updateSystemState({ pending: [], delivered: [], unhandledResponse: undefined });
+      refreshTray();
+    },
+    subscribeToResponses(listener) {
+      const { unhandledResponse } = readSystemState();
+      responseListener = listener;
+      if (unhandledResponse) {
+        updateSystemState({ unhandledResponse: undefined });
+        listener(unhandledResponse);
+      }
+      return () => (responseListener = undefined);
+    },
+  };
+}

@@ -1,0 +1,21 @@
+import { requestConfirmation } from "@/components/feedback/overlays";
+import type { Account } from "@/data/session/account";
+import { i18n } from "@/lib/i18n";
+import { logError } from "@/lib/log-error";
+
+/** If permission is undetermined, explains the reason and then asks the system. Never rejects. */
+export async function requestReminderPermission(account: Account): Promise<void> {
+  const scheduler = account.services.notificationScheduler;
+  try {
+    if ((await scheduler.getPermissions()).status !== "undetermined") return;
+    const isConfirmed = await requestConfirmation({
+      title: i18n.t("reminders:permission.promptTitle"),
+      message: i18n.t("reminders:permission.promptMessage"),
+      confirmLabel: i18n.t("reminders:permission.allow"),
+      cancelLabel: i18n.t("reminders:permission.notNow"),
+    });
+    if (isConfirmed) await scheduler.requestPermission();
+  } catch (error) {
+    logError("Requesting notification permission", error);
+  }
+}
