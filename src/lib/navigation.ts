@@ -19,3 +19,7 @@ export function openPaymentForm(obligationId: string, dueDate?: CalendarDate): v
     params: { obligationId, ...(dueDate && { dueDate }) },
   });
 }
+
+export function openAddForm(): void {
+  router.navigate("/debt-form");
+}

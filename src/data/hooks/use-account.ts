@@ -44,3 +44,10 @@ export function useObligationItem(obligationId: string | undefined): ObligationI
 export function useSyncStatus(): SyncStatus {
   return useStore(useAccount().sync.state, (state) => state.status);
 }
+
+/** Returns whether the first download after sign-in is under way, so that "no data" is not known yet. */
+export function useIsDownloading(): boolean {
+  const { openedBy } = useAccount();
+  const hasCompletedPull = useAccountState((state) => state.hasCompletedPull);
+  return useSyncStatus() === "syncing" && !hasCompletedPull && openedBy !== "sign_up";
+}

@@ -1,1 +1,40 @@
-export const home = {} as const;
+export const home = {
+  greeting: { morning: "Magandang umaga", afternoon: "Magandang hapon", evening: "Magandang gabi" },
+  totalOwed: "Total owed",
+  paidThisMonth: "{{amount}} paid this month",
+  nextDues: "Next dues",
+  calendar: "Calendar",
+  noDues: "Nothing has a due date coming up.",
+  owedToYou: "Owed to you",
+  owedToYouHint: "Money you lent",
+  empty: {
+    title: "Add your first debt or bill",
+    message: "Kuryente, hulugan, utang kay Ate: Siloy keeps track and reminds you until it's paid.",
+  },
+  bird: {
+    overdue_one: "{{name}} is {{count}} day late. {{amount}} and you're caught up.",
+    overdue_other: "{{name}} is {{count}} days late. {{amount}} and you're caught up.",
+    severalOverdue: "{{count}} dues are late, {{amount}} in all. Start with {{name}}.",
+    shortfall:
+      "You may be {{amount}} short in the pay period from {{date}}. See Paydays to plan ahead.",
+    overBudget: "This month needs {{amount}} more than comes in. Let's look at the budget.",
+    dueToday: "{{name}} is due today: {{amount}}.",
+    dueSoon: "{{name}} is due on {{date}}. Set aside {{amount}}.",
+    onTrack: "You're on track. Next is {{name}} on {{date}}.",
+    undated: "Nothing is due. Any amount you pay brings {{amount}} down.",
+    settled: "Nothing to pay right now. Ang galing!",
+  },
+  sync: {
+    synced: "All changes synced",
+    syncing: "Syncing…",
+    offline: "Offline. Everything is saved on this phone.",
+    pending_one: "Offline. {{count}} change is saved here and will sync later.",
+    pending_other: "Offline. {{count}} changes are saved here and will sync later.",
+    unauthenticated: "Sign in again to keep syncing. Your changes on this phone are kept.",
+    signIn: "Sign in again",
+    recovering:
+      "Some data on this phone couldn't be read. It will be downloaded again when you're online; figures may be incomplete until then.",
+    refused: "A change made on this phone couldn't be saved to your account.",
+    seeDetails: "See which one",
+  },
+} as const;

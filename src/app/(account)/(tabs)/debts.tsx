@@ -1,1 +1,9 @@
-export { ObligationListScreen as default } from "@/features/obligations/screens/obligation-list-screen";
+import type { ReactElement } from "react";
+
+import { useLocalSearchParams } from "expo-router";
+
+import { ObligationListScreen } from "@/features/obligations/screens/obligation-list-screen";
+
+export default function DebtsRoute(): ReactElement {
+  return <ObligationListScreen requestedTab={useLocalSearchParams<{ tab?: string }>().tab} />;
+}

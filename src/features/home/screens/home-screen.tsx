@@ -1,14 +1,108 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useMemo } from "react";
+
+import { router } from "expo-router";
 
 import { useTranslation } from "react-i18next";
+import { useShallow } from "zustand/react/shallow";
 
 import { Screen } from "@/components/layout/screen";
+import { EmptyState, LoadingState } from "@/components/layout/screen-states";
+import { AppText } from "@/components/ui/app-text";
+import { ListRow } from "@/components/ui/list-row";
+import { Section } from "@/components/ui/section";
+import { useAccount, useAccountState, useIsDownloading } from "@/data/hooks/use-account";
+import { formatAmount } from "@/domain/money";
+import { InsightLinks } from "@/features/analytics/components/insight-links";
+import { BudgetHomeCard } from "@/features/budget/components/budget-home-card";
+import { NextDueRow } from "@/features/home/components/next-due-row";
+import { SyncBanners, SyncCaption } from "@/features/home/components/sync-notices";
+import { TotalOwedCard } from "@/features/home/components/total-owed-card";
+import { useDayPeriod } from "@/features/home/hooks/use-day-period";
+import { buildHomeModel } from "@/features/home/lib/home-model";
+import { InboxBell } from "@/features/inbox/components/inbox-bell";
+import { PermissionBanners } from "@/features/reminders/components/permission-banners";
+import { formatWeekdayDate } from "@/lib/format-date";
+import { openAddForm } from "@/lib/navigation";
+
+function HomeOverview(): ReactElement {
+  const { t } = useTranslation("home");
+  const inputs = useAccountState(
+    useShallow(({ items, budgetEntries, userId, today }) => ({
+      items,
+      budgetEntries,
+      userId,
+      today,
+    })),
+  );
+  const model = useMemo(() => buildHomeModel(inputs), [inputs]);
+  const { nextDueItems, totals } = model;
+  return (
+    <>
+      <TotalOwedCard model={model} today={inputs.today} />
+      <PermissionBanners />
+      <BudgetHomeCard />
+      <Section
+        title={t("nextDues")}
+        action={{ label: t("calendar"), onPress: () => router.navigate("/calendar") }}
+        testID="next-dues"
+      >
+        {nextDueItems.map((item) => (
+          <NextDueRow key={item.obligation.id} item={item} today={inputs.today} />
+        ))}
+        {nextDueItems.length === 0 && <AppText color="muted">{t("noDues")}</AppText>}
+      </Section>
+      {totals.receivableAmount > 0 && (
+        <ListRow
+          icon="hand-left-outline"
+          tone="success"
+          title={t("owedToYou")}
+          subtitle={t("owedToYouHint")}
+          value={formatAmount(totals.receivableAmount)}
+          hasChevron
+          onPress={() => router.navigate("/people")}
+          testID="owed-to-you"
+        />
+      )}
+      <InsightLinks />
+      <SyncCaption />
+    </>
+  );
+}
+
+function HomeEmptyState(): ReactElement {
+  const { t } = useTranslation(["home", "common"]);
+  const hasBudget = useAccountState((state) => state.budgetEntries.length > 0);
+  if (useIsDownloading()) return <LoadingState />;
+  return (
+    <>
+      <EmptyState
+        pose="welcome"
+        title={t("empty.title")}
+        message={t("empty.message")}
+        action={{ label: t("common:actions.add"), onPress: openAddForm }}
+      />
+      {hasBudget && <BudgetHomeCard />}
+    </>
+  );
+}
 
 export function HomeScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTranslation("home");
+  const { sync } = useAccount();
+  const today = useAccountState((state) => state.today);
+  const hasItems = useAccountState((state) => state.items.length > 0);
+  const dayPeriod = useDayPeriod();
   return (
-    <Screen kind="tab" title={t("tabs.home")}>
-      {null}
+    <Screen
+      kind="tab"
+      eyebrow={formatWeekdayDate(today, today, "weekdays")}
+      title={t(`greeting.${dayPeriod}`)}
+      headerActions={<InboxBell />}
+      onAdd={openAddForm}
+      onRefresh={() => sync.refreshFromServer()}
+    >
+      <SyncBanners />
+      {hasItems ? <HomeOverview /> : <HomeEmptyState />}
     </Screen>
   );
 }

@@ -1,14 +1,137 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useDeferredValue, useMemo, useState } from "react";
+
+import { router } from "expo-router";
 
 import { useTranslation } from "react-i18next";
 
-import { Screen } from "@/components/layout/screen";
+import { showSheet } from "@/components/feedback/overlays";
+import { SearchBox } from "@/components/form/text-box";
+import { ListScreen } from "@/components/layout/list-screen";
+import { EmptyState, LoadingState } from "@/components/layout/screen-states";
+import { ObligationRow } from "@/components/obligations/obligation-row";
+import { IconButton } from "@/components/ui/icon-button";
+import { Pill, PillGroup } from "@/components/ui/pills";
+import { Row } from "@/components/ui/stack";
+import { useAccount, useAccountState, useIsDownloading, useToday } from "@/data/hooks/use-account";
+import { useLocalValue } from "@/data/hooks/use-local-value";
+import { ListOptions } from "@/features/obligations/components/list-options";
+import {
+  type CategoryFilter,
+  LIST_TABS,
+  filterItems,
+  groupByTab,
+  sortItems,
+} from "@/features/obligations/lib/list-model";
+import { SORT_PREFERENCE } from "@/features/obligations/lib/sort-preference";
+import { SharedTabHeader } from "@/features/sharing/components/shared-tab-header";
+import { openAddForm } from "@/lib/navigation";
 
-export function ObligationListScreen(): ReactElement {
-  const { t } = useTranslation();
+export function ObligationListScreen({ requestedTab }: { requestedTab?: string }): ReactElement {
+  const { t } = useTranslation(["obligations", "common"]);
+  const account = useAccount();
+  const { userId } = account;
+  const today = useToday();
+  const items = useAccountState((state) => state.items);
+  const isDownloading = useIsDownloading();
+  const sortOrder = useLocalValue(SORT_PREFERENCE);
+  const [category, setCategory] = useState<CategoryFilter>("all");
+  /** Null while the search box is closed. */
+  const [query, setQuery] = useState<string | null>(null);
+  const appliedQuery = useDeferredValue(query ?? "");
+  const tab = LIST_TABS.find((candidate) => candidate === requestedTab) ?? "active";
+
+  const itemsByTab = useMemo(() => groupByTab(items, userId), [items, userId]);
+  const sortedItems = useMemo(
+    () => sortItems(itemsByTab.get(tab) ?? [], sortOrder),
+    [itemsByTab, tab, sortOrder],
+  );
+  const visibleItems = useMemo(
+    () => filterItems(sortedItems, category, appliedQuery),
+    [sortedItems, category, appliedQuery],
+  );
+
+  const tabOptions = LIST_TABS.filter(
+    (value) => value !== "archived" || value === tab || itemsByTab.has(value),
+  ).map((value) => ({
+    value,
+    label: [t(`tabs.${value}`), value === "active" && itemsByTab.get(value)?.length]
+      .filter(Boolean)
+      .join(" "),
+  }));
+  const openOptions = (): void =>
+    showSheet({
+      title: t("filter.title"),
+      content: <ListOptions initialCategory={category} onCategoryChange={setCategory} />,
+    });
+  const clearFilters = (): void => {
+    setCategory("all");
+    setQuery(null);
+  };
+  const emptyKind = sortedItems.length > 0 ? "filtered" : tab;
+
   return (
-    <Screen kind="tab" title={t("tabs.debts")}>
-      {null}
-    </Screen>
+    <ListScreen
+      kind="tab"
+      title={t("title")}
+      headerActions={
+        <>
+          <IconButton
+            icon="people-outline"
+            label={t("people")}
+            onPress={() => router.navigate("/people")}
+          />
+          <IconButton icon="options-outline" label={t("filter.title")} onPress={openOptions} />
+          <IconButton
+            icon={query === null ? "search-outline" : "close"}
+            label={t(query === null ? "search" : "closeSearch")}
+            onPress={() => setQuery(query === null ? "" : null)}
+          />
+        </>
+      }
+      toolbar={
+        <>
+          {query !== null && (
+            <SearchBox label={t("searchField")} value={query} onChangeText={setQuery} autoFocus />
+          )}
+          <PillGroup
+            role="tab"
+            label={t("tabsLabel")}
+            options={tabOptions}
+            value={tab}
+            onChange={(value) => router.setParams({ tab: value })}
+          />
+          {category !== "all" && (
+            <Row>
+              <Pill
+                icon="close"
+                label={t(`common:categories.${category}`)}
+                onPress={() => setCategory("all")}
+              />
+            </Row>
+          )}
+        </>
+      }
+      header={tab === "shared" && <SharedTabHeader />}
+      items={visibleItems}
+      getKey={(item) => item.obligation.id}
+      renderRow={(item) => <ObligationRow item={item} today={today} userId={userId} />}
+      emptyState={
+        isDownloading ? (
+          <LoadingState />
+        ) : (
+          <EmptyState
+            title={t(`empty.${emptyKind}.title`)}
+            message={t(`empty.${emptyKind}.message`)}
+            action={
+              emptyKind === "filtered"
+                ? { label: t("filter.clear"), onPress: clearFilters }
+                : undefined
+            }
+          />
+        )
+      }
+      onAdd={openAddForm}
+      onRefresh={() => account.sync.refreshFromServer()}
+    />
   );
 }

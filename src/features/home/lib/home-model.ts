@@ -1,0 +1,53 @@
+import type { AccountState } from "@/data/store/account-state";
+import { computeMonthlyBudget } from "@/domain/budget/monthly-budget";
+import { findShortfall } from "@/domain/budget/paydays";
+import { compareByNextDue } from "@/domain/ledger/compare-items";
+import type { ObligationItem } from "@/domain/ledger/summary";
+import { type AccountTotals, computeTotals } from "@/domain/totals";
+
+import { type BirdLine, selectBirdLine } from "./bird-line";
+
+const NEXT_DUE_COUNT = 5;
+
+export interface HomeModel {
+  totals: AccountTotals;
+  /** The own and shared payable obligations with the earliest unpaid dues. */
+  nextDueItems: ObligationItem[];
+  birdLine: BirdLine;
+}
+
+/** Selects the first `NEXT_DUE_COUNT` of `items` without sorting them all. */
+function selectEarliest(items: readonly ObligationItem[]): ObligationItem[] {
+  const earliest: ObligationItem[] = [];
+  items.forEach((item) => {
+    const last = earliest[NEXT_DUE_COUNT - 1];
+    if (last && compareByNextDue(item, last) > 0) return;
+    earliest.push(item);
+    earliest.sort(compareByNextDue).splice(NEXT_DUE_COUNT);
+  });
+  return earliest;
+}
+
+export function buildHomeModel({
+  items,
+  budgetEntries,
+  userId,
+  today,
+}: Pick<AccountState, "items" | "budgetEntries" | "userId" | "today">): HomeModel {
+  const totals = computeTotals(items, userId);
+  const budget = computeMonthlyBudget(budgetEntries, totals, today);
+  const dueItems = items.filter(
+    ({ obligation, summary }) =>
+      summary.nextDue && !obligation.archived && obligation.balanceType !== "receivable",
+  );
+  const nextDueItems = selectEarliest(dueItems);
+  const birdLine = selectBirdLine({
+    today,
+    firstItem: nextDueItems[0],
+    overdueItems: dueItems.filter(({ summary }) => summary.overdueAmount > 0),
+    shortfall: findShortfall(items, budgetEntries, userId, today),
+    freeToSpendAmount: budget.incomeAmount > 0 ? budget.freeToSpendAmount : null,
+    owedAmount: totals.owedAmount,
+  });
+  return { totals, nextDueItems, birdLine };
+}
