@@ -1,12 +1,27 @@
-import { initializeApp } from "firebase-admin/app";
-import { getAuth } from "firebase-admin/auth";
+import { toCalendarDate } from "@/domain/calendar-date";
+import { userProfileSchema } from "@/domain/schemas/user-profile";
 
+import { createDependencies } from "../../functions/src/dependencies";
+import { fakeReceiptVerifier } from "../functions/fake-receipt-verifier";
 import { TEST_LOGINS } from "../test-logins";
+import { buildSampleHousehold } from "./build-sample-household";
+import { writeRecords } from "./write-records";
 
-/** Creates the test logins in the emulators, unless an earlier run's data has them. */
+/** Creates the test logins and their household in the emulators, unless earlier data has them. */
 export async function loadSampleData(): Promise<void> {
-  const auth = getAuth(initializeApp());
-  if ((await auth.getUsers([{ uid: TEST_LOGINS.owner.userId }])).users.length > 0) return;
-  for (const { userId, email, password } of Object.values(TEST_LOGINS))
+  const { auth, firestore } = createDependencies(fakeReceiptVerifier);
+  const { owner, partner, administrator } = TEST_LOGINS;
+  if ((await auth.getUsers([{ uid: administrator.userId }])).users.length > 0) return;
+
+  const logins = Object.values(TEST_LOGINS);
+  const users = logins.map(({ userId, displayName }) =>
+    userProfileSchema.parse({ id: userId, displayName }),
+  );
+  await writeRecords(firestore, {
+    users,
+    ...buildSampleHousehold(owner, partner, toCalendarDate(Date.now())),
+  });
+  for (const { userId, email, password } of logins)
     await auth.createUser({ uid: userId, email, password, emailVerified: true });
+  await auth.setCustomUserClaims(administrator.userId, { admin: true });
 }
