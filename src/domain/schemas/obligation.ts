@@ -78,6 +78,8 @@ export const obligationServerShape = {
   payerIds: z.array(idSchema).optional(),
   /** Display names by uid of the owner and of present and former members. */
   memberNames: z.record(z.string(), z.string()).optional(),
+  /** Payments that the owner or a payer kept after they were flagged as a possible double. */
+  keptPaymentIds: z.array(idSchema).optional(),
 };
 
 /** An absent optional field has the default that docs/money-rules.md gives. */

@@ -11,7 +11,7 @@ export const ACCENTS = [...FREE_ACCENTS, ...PREMIUM_ACCENTS] as const;
 /** Every value but `none` requires Premium. */
 export const BIRD_OUTFITS = ["none", "salakot", "sampaguita", "sunglasses"] as const;
 
-const preferencesSchema = z.object({
+export const preferencesSchema = z.object({
   displayName: z.string().max(LIMITS.nameLength).default(""),
   theme: z.enum(["system", "light", "dark"]).default("system"),
   accent: z.enum(ACCENTS).default("blue"),
