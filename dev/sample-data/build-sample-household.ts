@@ -101,6 +101,7 @@ export function buildSampleHousehold(
         obligationId,
         obligationOwnerId: ownerId,
         kind: "payment",
+        origin: "import",
         recordedBy: sample.isShared && index % 2 === 0 ? partner.userId : ownerId,
         method: row.kind ? undefined : sample.method,
         createdAt: toInstant(row.paidOn, "12:00").getTime(),

@@ -1,0 +1,94 @@
+import { type ReactElement, useEffect, useState } from "react";
+
+import { Linking, ScrollView } from "react-native";
+
+import { StyleSheet } from "react-native-unistyles";
+
+import { showToast } from "@/components/feedback/overlays";
+import { AppText } from "@/components/ui/app-text";
+import { IconButton } from "@/components/ui/icon-button";
+import { ListRow } from "@/components/ui/list-row";
+import { Section } from "@/components/ui/section";
+import { Column, Row } from "@/components/ui/stack";
+import { useSession } from "@/data/hooks/use-account";
+import { logError } from "@/lib/log-error";
+
+import { APP_ENDPOINTS } from "../app-endpoints";
+import { fetchEmulatorEmails } from "../emulator-emails";
+import { TEST_LOGINS, type TestLogin } from "../test-logins";
+
+const POLL_INTERVAL_MS = 2_000;
+const MAXIMUM_ROW_COUNT = 8;
+const RESET_PASSWORD = TEST_LOGINS.owner.password;
+
+function usePolledList<Value>(loadValues: () => Promise<readonly Value[]>): readonly Value[] {
+  const [values, setValues] = useState<readonly Value[]>([]);
+  useEffect(() => {
+    const refreshValues = (): void =>
+      void loadValues().then(setValues, (error) => logError("Refreshing the dev panel", error));
+    refreshValues();
+    const timer = setInterval(refreshValues, POLL_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [loadValues]);
+  return values;
+}
+
+const loadEmails: () => ReturnType<typeof fetchEmulatorEmails> = () =>
+  fetchEmulatorEmails(APP_ENDPOINTS);
+
+export function DevPanel({ onClose }: { onClose?: () => void }): ReactElement {
+  const session = useSession();
+  const emails = usePolledList(loadEmails);
+
+  const switchAccount = async ({ email, password }: TestLogin): Promise<void> => {
+    onClose?.();
+    await session.state.getState().account?.signOut();
+    await session
+      .signIn(email, password)
+      .catch((error: Error) => showToast(error.message, { isError: true }));
+  };
+
+  return (
+    <ScrollView>
+      <Column gap="gutter" style={styles.content}>
+        <Row justify="space-between">
+          <AppText variant="heading">Dev panel</AppText>
+          {onClose && <IconButton icon="close" label="Close the dev panel" onPress={onClose} />}
+        </Row>
+        <Section title="Test logins">
+          {Object.values(TEST_LOGINS).map((login) => (
+            <ListRow
+              key={login.email}
+              title={login.email}
+              subtitle={login.description}
+              hasChevron
+              onPress={() => switchAccount(login)}
+            />
+          ))}
+        </Section>
+        <Section title={`Emails (${emails.length})`}>
+          {emails
+            .slice(-MAXIMUM_ROW_COUNT)
+            .reverse()
+            .map(({ email, requestType, oobLink }) => (
+              <ListRow
+                key={oobLink}
+                title={email}
+                subtitle={
+                  requestType === "VERIFY_EMAIL"
+                    ? "Verify the address"
+                    : `Reset the password to ${RESET_PASSWORD}`
+                }
+                hasChevron
+                onPress={() =>
+                  Linking.openURL(oobLink.replace("NEW_PASSWORD_HERE", RESET_PASSWORD))
+                }
+              />
+            ))}
+        </Section>
+      </Column>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({ content: { padding: theme.spacing.gutter } }));
