@@ -4,6 +4,7 @@ import { AccessibilityInfo, Keyboard } from "react-native";
 
 import { create } from "zustand";
 
+import type { BirdPose } from "@/components/bird/poses";
 import type { Action } from "@/components/ui/button";
 import type { IconName } from "@/components/ui/icon";
 import { describeStorageError } from "@/lib/describe-storage-error";
@@ -15,6 +16,8 @@ export interface ToastRequest {
   message: string;
   isError?: boolean;
   action?: Action;
+  /** Shows the bird in place of the icon. */
+  birdPose?: BirdPose;
 }
 
 export interface DialogRequest<Value = unknown> {
@@ -52,10 +55,16 @@ export const useOverlayStore = create<OverlayState>(() => ({
 }));
 
 let sheetCount = 0;
+let areAnnouncementsMuted = false;
+
+/** Stops screen readers from reading toasts, for as long as the app's content is hidden. */
+export function setAnnouncementsMuted(isMuted: boolean): void {
+  areAnnouncementsMuted = isMuted;
+}
 
 export function showToast(message: string, options?: Omit<ToastRequest, "message">): void {
   if (options?.isError) triggerHaptic("error");
-  AccessibilityInfo.announceForAccessibility(message);
+  if (!areAnnouncementsMuted) AccessibilityInfo.announceForAccessibility(message);
   useOverlayStore.setState({ toast: { message, ...options } });
 }
 

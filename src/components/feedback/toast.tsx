@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import { StyleSheet } from "react-native-unistyles";
 
+import { Bird } from "@/components/bird/bird";
 import { AppText } from "@/components/ui/app-text";
 import { Icon } from "@/components/ui/icon";
 import { Touchable } from "@/components/ui/touchable";
@@ -16,7 +17,7 @@ const LONG_DURATION_MS = 7_000;
 const BOTTOM_OFFSET = 144;
 
 export function Toast({ toast }: { toast: ToastRequest }): ReactElement {
-  const { message, isError, action } = toast;
+  const { message, isError, action, birdPose } = toast;
   useEffect(() => {
     const timer = setTimeout(
       closeToast,
@@ -31,7 +32,13 @@ export function Toast({ toast }: { toast: ToastRequest }): ReactElement {
       style={styles.pill(action !== undefined)}
       testID="toast"
     >
-      <Icon name={isError ? "alert-circle" : "checkmark-circle"} color="background" size={18} />
+      {birdPose ? (
+        <View style={styles.bird}>
+          <Bird key={message} pose={birdPose} size={44} />
+        </View>
+      ) : (
+        <Icon name={isError ? "alert-circle" : "checkmark-circle"} color="background" size={18} />
+      )}
       <AppText variant="footnoteStrong" color="background" style={styles.message}>
         {message}
       </AppText>
@@ -66,6 +73,7 @@ const styles = StyleSheet.create((theme, runtime) => ({
     backgroundColor: theme.colors.text,
     pointerEvents: isInteractive ? "auto" : "none",
   }),
+  bird: { marginVertical: theme.spacing.sm, marginLeft: -8 },
   message: { paddingVertical: theme.spacing.md },
   action: {
     minWidth: theme.size.touchTarget,

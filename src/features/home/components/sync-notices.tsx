@@ -4,17 +4,15 @@ import { router } from "expo-router";
 
 import { useTranslation } from "react-i18next";
 
-import { showSaveError } from "@/components/feedback/overlays";
 import { AppText } from "@/components/ui/app-text";
 import { Banner } from "@/components/ui/banner";
 import { Icon } from "@/components/ui/icon";
 import { Row } from "@/components/ui/stack";
-import { useAccount, useAccountState, useSyncStatus } from "@/data/hooks/use-account";
+import { useAccountState, useSyncStatus } from "@/data/hooks/use-account";
 
 /** The sync conditions that the user should know about or act on. */
 export function SyncBanners(): ReactElement {
   const { t } = useTranslation("home");
-  const account = useAccount();
   const status = useSyncStatus();
   const count = useAccountState((state) => state.pendingChangeCount);
   const isRecovering = useAccountState((state) => state.isRecovering);
@@ -34,9 +32,7 @@ export function SyncBanners(): ReactElement {
         <Banner
           tone="warning"
           message={t("sync.unauthenticated")}
-          actions={[
-            { label: t("sync.signIn"), onPress: () => account.signOut().catch(showSaveError) },
-          ]}
+          actions={[{ label: t("sync.signIn"), onPress: () => router.navigate("/resume-sync") }]}
         />
       )}
       {isRecovering && <Banner tone="warning" message={t("sync.recovering")} />}
