@@ -1,6 +1,11 @@
-import type { CalendarDate } from "@/domain/calendar-date";
+import { type CalendarDate, addMonths } from "@/domain/calendar-date";
 import { compareStrings } from "@/domain/compare-strings";
-import { type Schedule, createSchedule, findIndexOnOrAfter } from "@/domain/schedule";
+import {
+  type Schedule,
+  countDatesThrough,
+  createSchedule,
+  findIndexOnOrAfter,
+} from "@/domain/schedule";
 import type { BudgetEntry } from "@/domain/schemas/budget-entry";
 
 export interface EntryOccurrence {
@@ -8,13 +13,28 @@ export interface EntryOccurrence {
   date: CalendarDate;
 }
 
+export type EntryTiming = Pick<BudgetEntry, "startDate" | "frequency" | "dueDay">;
+
 /** Returns the dates of a repeating entry, ignoring `endDate`, or null when it occurs once. */
-export function getEntrySchedule({
-  startDate,
-  frequency,
-  dueDay,
-}: Pick<BudgetEntry, "startDate" | "frequency" | "dueDay">): Schedule | null {
-  return frequency === "once" ? null : createSchedule(startDate, frequency, dueDay);
+export function getEntrySchedule({ startDate, frequency, dueDay }: EntryTiming): Schedule | null {
+  if (frequency === "once") return null;
+  const schedule = createSchedule(startDate, frequency, dueDay);
+  if (frequency !== "semi_monthly" || schedule.getDate(0) <= startDate) return schedule;
+  // `startDate` is the earlier day of the pair and `dueDay` the later: only 31 denotes month end.
+  return {
+    getDate: (index) => schedule.getDate(index - 1),
+    estimateIndex: (date) => schedule.estimateIndex(date) + 1,
+  };
+}
+
+/** Returns the latest date on or before `today` of a schedule that falls on `dueDay`. */
+export function findLatestPayday(
+  frequency: "semi_monthly" | "monthly",
+  dueDay: number,
+  today: CalendarDate,
+): CalendarDate {
+  const schedule = createSchedule(addMonths(today, -1), frequency, dueDay);
+  return schedule.getDate(countDatesThrough(schedule, today) - 1);
 }
 
 /** Lists the real dates of `entries` from `fromDate` through `throughDate`, oldest first. */

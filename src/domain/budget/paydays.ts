@@ -25,6 +25,8 @@ export interface Shortfall {
   payday: CalendarDate;
   /** Positive. */
   amount: Centavos;
+  /** Whether what is left of the earlier periods covers `amount`. */
+  isCoverable: boolean;
 }
 
 /** Computes up to `periodCount` pay periods from the current one, from summaries only. */
@@ -63,6 +65,15 @@ export function computePaydayBalances(
   return balances;
 }
 
+export function findFirstShortfall(balances: readonly PaydayBalance[]): Shortfall | null {
+  let surplusAmount = 0;
+  for (const { payday, leftAmount } of balances) {
+    surplusAmount += leftAmount;
+    if (leftAmount < 0) return { payday, amount: -leftAmount, isCoverable: surplusAmount >= 0 };
+  }
+  return null;
+}
+
 /** Returns the first short pay period among the current one and the next, or null. */
 export function findShortfall(
   items: readonly ObligationItem[],
@@ -70,12 +81,7 @@ export function findShortfall(
   userId: string,
   today: CalendarDate,
 ): Shortfall | null {
-  const balance = computePaydayBalances(
-    items,
-    budgetEntries,
-    userId,
-    today,
-    SHORTFALL_PERIOD_COUNT,
-  ).find(({ leftAmount }) => leftAmount < 0);
-  return balance ? { payday: balance.payday, amount: -balance.leftAmount } : null;
+  return findFirstShortfall(
+    computePaydayBalances(items, budgetEntries, userId, today, SHORTFALL_PERIOD_COUNT),
+  );
 }
