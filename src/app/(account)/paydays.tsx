@@ -1,0 +1,1 @@
+export { PaydaysScreen as default } from "@/features/budget/screens/paydays-screen";

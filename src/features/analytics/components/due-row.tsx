@@ -1,0 +1,48 @@
+import { type ReactElement, memo } from "react";
+
+import { useTranslation } from "react-i18next";
+
+import { closeSheet } from "@/components/feedback/overlays";
+import { getObligationIcon } from "@/components/obligations/obligation-appearance";
+import { ListRow } from "@/components/ui/list-row";
+import { useAccount, useToday } from "@/data/hooks/use-account";
+import { getAccessRole } from "@/domain/access";
+import type { DueEntry } from "@/domain/analytics/due-entries";
+import { formatAmount } from "@/domain/money";
+import { describeObligation } from "@/lib/describe-obligation";
+import { formatDate, formatRelativeDue } from "@/lib/format-date";
+import { openObligation, openPaymentForm } from "@/lib/navigation";
+
+/** Opens Record payment on the due, or the detail when it is covered or the user is a viewer. */
+export const DueRow = memo(function DueRow({ due }: { due: DueEntry }): ReactElement {
+  const { t } = useTranslation(["analytics", "common"]);
+  const { userId } = useAccount();
+  const today = useToday();
+  const { item, date, lastDate, dueCount, isCovered } = due;
+  const { obligation } = item;
+  const tone = isCovered ? "success" : date < today ? "danger" : undefined;
+
+  const openDue = (): void => {
+    closeSheet();
+    if (isCovered || getAccessRole(obligation, userId) === "viewer") openObligation(obligation.id);
+    else openPaymentForm(obligation.id, lastDate);
+  };
+
+  return (
+    <ListRow
+      testID="scheduled-due"
+      icon={getObligationIcon(obligation)}
+      tone={tone}
+      title={obligation.name}
+      subtitle={
+        dueCount > 1
+          ? t("dueGroup", { dueCount, date: formatDate(lastDate, today) })
+          : describeObligation(item, userId)
+      }
+      value={formatAmount(due.amount)}
+      detail={isCovered ? t("common:statuses.paid") : formatRelativeDue(date, today)}
+      detailColor={tone}
+      onPress={openDue}
+    />
+  );
+});
