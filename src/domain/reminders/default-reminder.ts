@@ -9,7 +9,7 @@ import type { Draft } from "@/domain/schemas/fields";
 import type { Reminder } from "@/domain/schemas/reminder";
 import type { Preferences } from "@/domain/schemas/user-profile";
 
-const MILLISECONDS_PER_HOUR = 3_600_000;
+import { MILLISECONDS_PER_HOUR } from "./wall-clock";
 
 interface FirstAlertInput {
   /** The date of the obligation's `nextDue`; absent for an undated debt. */
