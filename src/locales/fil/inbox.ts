@@ -1,3 +1,67 @@
 import type { Translation } from "@/locales/types";
 
-export const inbox: Translation<"inbox"> = {};
+export const inbox: Translation<"inbox"> = {
+  title: "Inbox",
+  bellUnread: "Inbox, {{unreadCount}} ang hindi pa nababasa",
+  unreadCount: "{{unreadCount}} ang bago",
+  unread: "Bago",
+  settled: "Naasikaso na",
+  markAllRead: "Markahang nabasa lahat",
+  invites: "Mga imbitasyon",
+  emptyTitle: "Wala kang bagong abiso",
+  emptyMessage: "Dito lalabas ang mga paalala at balita tungkol sa mga naka-share na bayarin.",
+  unknownName: "Isang utang o bayarin",
+  unknownActor: "Isang kasama",
+  payment_recorded: "{{actorName}}: nagtala ng bayad",
+  invite_received: "{{actorName}}: may gustong i-share sa iyo",
+  invite_accepted: "{{actorName}}: tinanggap ang imbitasyon mo",
+  share_ended: {
+    revoked: "Hindi na ito naka-share sa iyo.",
+    deleted: "Nabura na ito, kaya hindi na naka-share sa iyo.",
+    left: "{{actorName}}: umalis na at hindi na ito nakikita.",
+  },
+  commission_approved: {
+    title: "Aprubado ang komisyon",
+    body: "Makikita mo ito sa kita mo.",
+  },
+  commission_voided: {
+    title: "Nakansela ang komisyon",
+    body: "Hindi na ito pasok sa mga tuntunin ng programa.",
+  },
+  referral_ineligible: {
+    title: "May referral na hindi pumasa",
+    body: "Wala itong komisyon. Tingnan ang mga tuntunin ng programa.",
+  },
+  payout_processing: {
+    title: "Pinoproseso ang payout",
+    body: "Sasabihan ka namin kapag naipadala na.",
+  },
+  payout_sent: {
+    title: "Naipadala na ang payout",
+    body: "Tingnan ang account na ibinigay mo.",
+  },
+  payout_rejected: {
+    title: "Hindi naipadala ang payout",
+    body: "Naibalik na ang halaga sa available balance mo.",
+  },
+  change_refused: {
+    titles: {
+      users: "Hindi na-save ang settings mo",
+      obligations: "May pagbabagong hindi na-save",
+      payments: "May bayad na hindi na-save",
+      receipts: "May resibong hindi na-save",
+      reminders: "May paalalang hindi na-save",
+      budgetEntries: "May entry sa badyet na hindi na-save",
+    },
+    body: "Hindi ito ma-sync, kaya binawi ito sa phone na ito.",
+    accessEnded: "Baka nagbago ang access mo, kaya binawi ito. Pakisabihan ang may-ari.",
+  },
+  edit_superseded: {
+    title: "Napalitan ng mas bago ang edit mo",
+    body: "Binago rin ito sa ibang device, at iyon ang nanatili.",
+  },
+  storage_damaged: {
+    title: "Pakitingnan ang mga huli mong itinala",
+    body: "May data sa phone na ito na hindi mabasa. Baka nawala ang mga pagbabagong hindi pa na-sync.",
+  },
+};

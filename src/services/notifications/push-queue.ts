@@ -20,6 +20,7 @@ export interface PushDevice {
 export interface PushMessage {
   id: string;
   payload: unknown;
+  createdAt: number;
 }
 
 /** The receiving end of the server's `PushGateway`. Writes stay pending while offline. */
@@ -37,7 +38,11 @@ export interface PushQueue {
 }
 
 function toPushMessage(snapshot: QueryDocumentSnapshot): PushMessage {
-  return { id: snapshot.id, payload: snapshot.get("payload") };
+  return {
+    id: snapshot.id,
+    payload: snapshot.get("payload"),
+    createdAt: snapshot.get("createdAt"),
+  };
 }
 
 export function createFirestorePushQueue(firestore: Firestore): PushQueue {
