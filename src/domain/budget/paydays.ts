@@ -1,6 +1,6 @@
 import type { CalendarDate } from "@/domain/calendar-date";
 import { sumUnpaidDues } from "@/domain/ledger/due-runs";
-import type { ObligationItem } from "@/domain/ledger/summary";
+import type { ObligationItem, ObligationSummary } from "@/domain/ledger/summary";
 import { getDueSchedule } from "@/domain/ledger/terms";
 import type { Centavos } from "@/domain/money";
 import { type Schedule, countDatesThrough } from "@/domain/schedule";
@@ -15,7 +15,7 @@ const SHORTFALL_PERIOD_COUNT = 2;
 export interface PaydayBalance extends PayPeriod {
   /** Unpaid dues of the period. The current period also holds everything dated before it. */
   dueAmount: Centavos;
-  /** Payments that the user recorded with `paidOn` in the period. */
+  /** The user's payments since `payday`; 0 for a future period. */
   paidAmount: Centavos;
   /** `incomeAmount` − `expenseAmount` − `dueAmount` − `paidAmount`. Negative when short. */
   leftAmount: Centavos;
@@ -43,9 +43,14 @@ export function computePaydayBalances(
     paidAmount: 0,
     leftAmount: 0,
   }));
-  if (balances.length === 0) return balances;
+  const currentBalance = balances[0];
+  if (!currentBalance) return balances;
 
-  items.forEach(({ obligation, summary: { nextDue, dueRuns } }) => {
+  const addPayment = ({ paidOn, amount }: ObligationSummary["recentPayments"][number]): void => {
+    if (paidOn >= currentBalance.payday) currentBalance.paidAmount += amount;
+  };
+  items.forEach(({ obligation, summary: { nextDue, dueRuns, recentPayments } }) => {
+    if (obligation.balanceType !== "receivable") recentPayments.forEach(addPayment);
     if (!nextDue || !isOwnPayable(obligation, userId)) return;
     let schedule: Schedule | undefined;
     let assignedAmount = 0;

@@ -70,12 +70,15 @@ export function reviseEntry(
   const changeDate = `${changeMonth}-01`;
   const startDate = revision.startDate < entry.startDate ? revision.startDate : entry.startDate;
   const schedule = getEntrySchedule(revision)!;
+  const successorDate = schedule.getDate(findIndexOnOrAfter(schedule, changeDate));
+  const { endDate } = revision;
   return [
     { ...entry, name: revision.name, startDate, endDate: addDays(changeDate, -1) },
     {
       ...revision,
       id: deriveSuccessorId(entry),
-      startDate: schedule.getDate(findIndexOnOrAfter(schedule, changeDate)),
+      startDate: successorDate,
+      endDate: endDate && endDate < successorDate ? successorDate : endDate,
       dueDay: revision.dueDay ?? getDayOfMonth(revision.startDate),
     },
   ].map(normalizeTiming);

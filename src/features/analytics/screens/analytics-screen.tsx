@@ -6,11 +6,12 @@ import { useTranslation } from "react-i18next";
 
 import { ListScreen } from "@/components/layout/list-screen";
 import { Screen } from "@/components/layout/screen";
-import { EmptyState, LoadingState } from "@/components/layout/screen-states";
+import { LoadingState } from "@/components/layout/screen-states";
 import { Section } from "@/components/ui/section";
 import { useAllHistories } from "@/data/hooks/use-history";
 import { type MonthlyAnalytics, buildMonthlyAnalytics } from "@/domain/analytics/monthly-analytics";
 import { getMonth } from "@/domain/calendar-date";
+import { AccountEmptyState } from "@/features/analytics/components/account-empty-state";
 import { CashFlowSection } from "@/features/analytics/components/cash-flow-section";
 import { DebtTrendSection } from "@/features/analytics/components/debt-trend-section";
 import { DueRow } from "@/features/analytics/components/due-row";
@@ -47,7 +48,7 @@ export function AnalyticsScreen(): ReactElement {
   if (account.items.length + account.budgetEntries.length === 0)
     return (
       <Screen title={title}>
-        <EmptyState
+        <AccountEmptyState
           title={t("empty.title")}
           message={t("empty.message")}
           action={{ label: t("empty.action"), onPress: () => router.navigate("/budget-entry") }}

@@ -5,7 +5,6 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { ListScreen } from "@/components/layout/list-screen";
-import { EmptyState } from "@/components/layout/screen-states";
 import { AppText } from "@/components/ui/app-text";
 import { Card } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
@@ -14,6 +13,7 @@ import { useToday } from "@/data/hooks/use-account";
 import { buildCalendarMonth } from "@/domain/analytics/calendar-month";
 import { type CalendarDate, type CalendarMonth, getMonth } from "@/domain/calendar-date";
 import { formatAmount } from "@/domain/money";
+import { AccountEmptyState } from "@/features/analytics/components/account-empty-state";
 import { TermLine } from "@/features/analytics/components/amount-lines";
 import { DueRow } from "@/features/analytics/components/due-row";
 import { GroupHeading } from "@/features/analytics/components/group-heading";
@@ -22,6 +22,7 @@ import { CurrentMonthButton, MonthSelector } from "@/features/analytics/componen
 import { useAccountView } from "@/features/analytics/hooks/use-account-view";
 import { type CalendarRow, listCalendarRows } from "@/features/analytics/lib/calendar-rows";
 import { formatMonth, formatWeekdayDate } from "@/lib/format-date";
+import { openAddForm } from "@/lib/navigation";
 
 function AgendaRow({ row }: { row: CalendarRow }): ReactElement {
   const { t } = useTranslation("analytics");
@@ -90,10 +91,10 @@ export function CalendarScreen(): ReactElement {
       getItemType={(row) => row.type}
       renderRow={(row) => <AgendaRow row={row} />}
       emptyState={
-        <EmptyState
+        <AccountEmptyState
           title={t("calendar.emptyTitle", { month: monthName })}
           message={t("calendar.emptyMessage")}
-          action={{ label: t("common:addDebt"), onPress: () => router.navigate("/debt-form") }}
+          action={{ label: t("common:addDebt"), onPress: openAddForm }}
         />
       }
     />

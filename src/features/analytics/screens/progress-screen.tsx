@@ -1,12 +1,9 @@
 import { type ReactElement, useMemo } from "react";
 
-import { router } from "expo-router";
-
 import { useTranslation } from "react-i18next";
 
 import { showSheet } from "@/components/feedback/overlays";
 import { Screen } from "@/components/layout/screen";
-import { EmptyState } from "@/components/layout/screen-states";
 import { CATEGORY_ICONS } from "@/components/obligations/obligation-appearance";
 import { AppText } from "@/components/ui/app-text";
 import { Card } from "@/components/ui/card";
@@ -16,10 +13,12 @@ import { Section } from "@/components/ui/section";
 import { Column } from "@/components/ui/stack";
 import { type CategoryProgress, buildProgress } from "@/domain/analytics/progress";
 import { formatAmount } from "@/domain/money";
+import { AccountEmptyState } from "@/features/analytics/components/account-empty-state";
 import { HeroFigure } from "@/features/analytics/components/hero-figure";
 import { ProgressBreakdown } from "@/features/analytics/components/progress-breakdown";
 import { useAccountView } from "@/features/analytics/hooks/use-account-view";
 import { toPercent } from "@/lib/describe-obligation";
+import { openAddForm } from "@/lib/navigation";
 
 function CategoryRow({ figures }: { figures: CategoryProgress }): ReactElement {
   const { t } = useTranslation(["analytics", "common"]);
@@ -46,10 +45,10 @@ export function ProgressScreen(): ReactElement {
   if (categories.length === 0)
     return (
       <Screen title={t("titles.progress")}>
-        <EmptyState
+        <AccountEmptyState
           title={t("progress.emptyTitle")}
           message={t("progress.emptyMessage")}
-          action={{ label: t("common:addDebt"), onPress: () => router.navigate("/debt-form") }}
+          action={{ label: t("common:addDebt"), onPress: openAddForm }}
         />
       </Screen>
     );

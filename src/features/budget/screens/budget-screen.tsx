@@ -5,11 +5,11 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { ListScreen } from "@/components/layout/list-screen";
-import { EmptyState } from "@/components/layout/screen-states";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
 import { buildBudgetOverview } from "@/domain/budget/budget-overview";
+import { AccountEmptyState } from "@/features/analytics/components/account-empty-state";
 import { InsightLinks } from "@/features/analytics/components/insight-links";
 import { useAccountView } from "@/features/analytics/hooks/use-account-view";
 import { BudgetSummary } from "@/features/budget/components/budget-summary";
@@ -34,7 +34,7 @@ export function BudgetScreen(): ReactElement {
       {hasEntries ? (
         <BudgetSummary budget={budget} />
       ) : (
-        <EmptyState pose="welcome" title={t("empty.title")} message={t("empty.message")} />
+        <AccountEmptyState pose="welcome" title={t("empty.title")} message={t("empty.message")} />
       )}
       {shortfall && (
         <Banner

@@ -4,13 +4,13 @@ import { useTranslation } from "react-i18next";
 
 import { Bird } from "@/components/bird/bird";
 import { ListScreen } from "@/components/layout/list-screen";
-import { EmptyState } from "@/components/layout/screen-states";
 import { AppText } from "@/components/ui/app-text";
 import { Card, Divider } from "@/components/ui/card";
 import { Column, Row } from "@/components/ui/stack";
 import { useToday } from "@/data/hooks/use-account";
 import { type PaydayPlan, buildPaydayPlans } from "@/domain/budget/payday-plans";
 import { findFirstShortfall } from "@/domain/budget/paydays";
+import { AccountEmptyState } from "@/features/analytics/components/account-empty-state";
 import { DueRow } from "@/features/analytics/components/due-row";
 import { HeroFigure } from "@/features/analytics/components/hero-figure";
 import { useAccountView } from "@/features/analytics/hooks/use-account-view";
@@ -64,7 +64,7 @@ export function PaydaysScreen(): ReactElement {
       getItemType={(row) => ("payday" in row ? "period" : "due")}
       renderRow={(row) => ("payday" in row ? <PaydayCard period={row} /> : <DueRow due={row} />)}
       emptyState={
-        <EmptyState
+        <AccountEmptyState
           title={t("paydays.emptyTitle")}
           message={t("paydays.emptyMessage")}
           action={{ label: t("income.add"), onPress: () => openEntryForm({ kind: "income" }) }}
