@@ -1,7 +1,22 @@
+import { File, Paths } from "expo-file-system";
+
 import type { FirebaseClient } from "@/services/firebase/firebase-client";
 
-export type ReceiptServices = object;
+import { createExpoReceiptPicker } from "./expo-receipt-picker";
+import type { ReceiptPicker } from "./receipt-picker";
+
+export interface ReceiptServices {
+  receiptPicker: ReceiptPicker;
+}
 
 export function createReceiptServices(_firebase: FirebaseClient): ReceiptServices {
-  return {};
+  return {
+    receiptPicker: createExpoReceiptPicker({
+      readBytes: (uri) => new File(uri).bytes(),
+      deleteFile(uri) {
+        // A URI outside the cache directory would be the user's own photo and not a copy.
+        if (uri.startsWith(Paths.cache.uri)) new File(uri).delete();
+      },
+    }),
+  };
 }
