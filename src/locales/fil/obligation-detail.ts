@@ -1,3 +1,77 @@
 import type { Translation } from "@/locales/types";
 
-export const obligationDetail: Translation<"obligationDetail"> = {};
+export const obligationDetail: Translation<"obligationDetail"> = {
+  payable: {
+    remaining: "Natitira",
+    payee: "Babayaran kay",
+    totalPaid: "Naitalang bayad",
+    rows: {
+      payment: "Bayad",
+      charge: "Dagdag na singil",
+      waiver: "Ibinawas",
+      close: "Isinara nang hindi binayaran",
+    },
+  },
+  receivable: {
+    remaining: "Sisingilin pa",
+    payee: "Nanghiram",
+    totalPaid: "Natanggap na",
+    rows: {
+      payment: "Natanggap",
+      charge: "Idinagdag",
+      waiver: "Hindi na siningil",
+      close: "Hindi na siningil ang natira",
+    },
+  },
+  overpaid: "Sobra ng {{amount}} ang bayad",
+  payoffToday: "{{amount}} kasama ang tubo ngayong araw",
+  doneIn: "Tapos sa {{month}}",
+  nextDue: "Susunod na due",
+  overdueSince: "Lampas na mula",
+  archived: "Naka-archive ito, kaya hindi kasama sa mga total, due at paalala.",
+  viewOnly: "Puwede mo itong tingnan. Para makapagtala ng bayad, ipabago sa may-ari ang access mo.",
+  history: {
+    title: "History",
+    showAll: "Tingnan lahat ({{total}})",
+    emptyTitle: "Wala pang bayad",
+    emptyMessage: "Dito lalabas ang mga bayad at resibo.",
+    interest: "Tubo",
+    fee: "Tubo o fee",
+    statement: "Itinugma sa statement",
+    skip: "Nilaktawan",
+    skippedDue: "Due ng {{date}}",
+    higherBill: "Mas mataas ang bill",
+    lowerBill: "Mas mababa ang bill",
+    prior: "Nabayaran na dati",
+    priorCount_one: "{{count}} hulog",
+    priorCount_other: "{{count}} na hulog",
+    undone: "{{title}} (binawi)",
+    corrected: "{{title}} (pinalitan)",
+    paidByYou: "Ikaw ang nagbayad",
+    paidByName: "Binayaran ni {{name}}",
+    paidByMember: "Binayaran ng ka-share",
+    recordedByYou: "Ikaw ang nagtala",
+    recordedByName: "Itinala ni {{name}}",
+    recordedByMember: "Itinala ng ka-share",
+  },
+  schedule: {
+    title: "Iskedyul",
+    showAll: "Buong iskedyul",
+    installment: "Ika-{{number}} sa {{total}}",
+    partlyPaid: "Natitira sa {{amount}}",
+    empty: "Wala nang paparating na due",
+    interestAssumption:
+      "Ganito ang mga susunod na halaga kung mababayaran ang bawat due sa petsa nito.",
+    cardAssumption:
+      "Inuulit lang nito ang huling minimum mo. Papasok ang mga bagong binili at interes ng bangko sa susunod na statement.",
+  },
+  facts: {
+    title: "Mga detalye",
+    category: "Kategorya",
+    startBalance: "Panimulang balanse",
+    interest: "Tubo sa ngayon",
+    statement: "Huling statement",
+    endDate: "Matatapos",
+    maturity: "Due nang buo",
+  },
+};

@@ -1,0 +1,65 @@
+import type { ReactElement } from "react";
+
+import { useTranslation } from "react-i18next";
+
+import { showSheet } from "@/components/feedback/overlays";
+import { Screen } from "@/components/layout/screen";
+import { IconButton } from "@/components/ui/icon-button";
+import { Column } from "@/components/ui/stack";
+import { useAccount } from "@/data/hooks/use-account";
+import type { ObligationItem } from "@/domain/ledger/summary";
+import { BalanceCard } from "@/features/obligation-detail/components/balance-card";
+import { DueCard } from "@/features/obligation-detail/components/due-card";
+import { FactsSection } from "@/features/obligation-detail/components/facts-section";
+import { HistorySection } from "@/features/obligation-detail/components/history-section";
+import { ItemLoader } from "@/features/obligation-detail/components/item-loader";
+import { PrimaryActions } from "@/features/obligation-detail/components/primary-actions";
+import { ScheduleSection } from "@/features/obligation-detail/components/schedule-section";
+import { listMenuActions } from "@/features/payments/lib/obligation-actions";
+import { TrueCostCard } from "@/features/payoff/components/true-cost-card";
+import { RemindersSection } from "@/features/reminders/components/reminders-section";
+import { DoublePaymentBanner } from "@/features/sharing/components/double-payment-banner";
+import { SharingSection } from "@/features/sharing/components/sharing-section";
+
+function ObligationDetail({ item }: { item: ObligationItem }): ReactElement {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const { obligation } = item;
+  const actions = listMenuActions(account, item);
+  const menuButton = actions.length > 0 && (
+    <IconButton
+      icon="ellipsis-horizontal"
+      label={t("actions.more")}
+      onPress={() => showSheet({ title: obligation.name, actions })}
+    />
+  );
+  return (
+    <Screen
+      title={obligation.name}
+      headerActions={menuButton}
+      onRefresh={() => account.sync.refreshFromServer()}
+      testID="obligation-detail"
+    >
+      <Column gap="md">
+        <BalanceCard item={item} />
+        <DoublePaymentBanner item={item} />
+        <DueCard item={item} />
+        <PrimaryActions item={item} />
+      </Column>
+      <RemindersSection item={item} />
+      <SharingSection item={item} />
+      <HistorySection obligation={obligation} />
+      <ScheduleSection item={item} />
+      <TrueCostCard terms={obligation} />
+      <FactsSection item={item} />
+    </Screen>
+  );
+}
+
+export function ObligationDetailScreen({ obligationId }: { obligationId: string }): ReactElement {
+  return (
+    <ItemLoader obligationId={obligationId}>
+      {(item) => <ObligationDetail item={item} />}
+    </ItemLoader>
+  );
+}
