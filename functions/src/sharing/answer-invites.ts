@@ -30,7 +30,7 @@ export const claimInvites: CallableHandler<typeof claimInvitesContract> = async 
       if (!invite.get("memberId"))
         transaction.update(invite.ref, stampSyncedAt({ memberId: caller.uid }));
     }
-    return { pendingCount: invites.length };
+    return { pendingShareIds: invites.map(({ id }) => id) };
   });
 };
 

@@ -39,7 +39,7 @@ export const inviteMemberContract = {
 export const claimInvitesContract = {
   name: "claimInvites",
   request: emptySchema,
-  response: z.object({ pendingCount: z.int() }),
+  response: z.object({ pendingShareIds: z.array(idSchema) }),
 };
 
 export const acceptInvitesContract = {

@@ -76,8 +76,12 @@ function listCoveringEntries(
     if (entry === entries.at(-1) && coveringEntries.length === 0) break;
     const { creditAmount, chargeAmount } = sumRows(entry);
     let shortfallAmount = unpaidAmount + chargeAmount - creditAmount;
-    if (shortfallAmount <= 0) {
-      // An early payment on a card or a loan lowers the balance without covering the due.
+    // The subtraction only spares a ledger per part payment: an early payment on a card or a loan
+    // may not count towards the due, and a part payment may lower a loan's interest.
+    if (
+      shortfallAmount <= 0 ||
+      (terms.type === "monthly_interest" && entries.includes(entry, -2))
+    ) {
       const ledger = computeLedger(terms, baseRows.concat(entry), today);
       shortfallAmount = sumUnpaidThrough(terms, ledger.dueRuns, throughDate);
     }

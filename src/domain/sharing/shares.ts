@@ -1,5 +1,7 @@
 import { compareStrings } from "@/domain/compare-strings";
 import { groupBy } from "@/domain/group-by";
+import type { ObligationItem } from "@/domain/ledger/summary";
+import type { Obligation } from "@/domain/schemas/obligation";
 import type { Share } from "@/domain/schemas/share";
 
 /** Returns whether `share` is a membership, or an invite that can still become one. */
@@ -45,4 +47,16 @@ export function listSuggestedEmails(
       emails.delete(share.memberEmail);
   });
   return [...emails];
+}
+
+/** Returns the owner's other open obligations, by name, which an invite to `obligation` can include. */
+export function listOtherShareableObligations(
+  items: readonly ObligationItem[],
+  { id, ownerId }: Obligation,
+): Obligation[] {
+  return items
+    .filter(({ summary }) => summary.status === "active" || summary.status === "overdue")
+    .map((item) => item.obligation)
+    .filter((other) => other.ownerId === ownerId && other.id !== id)
+    .sort((left, right) => compareStrings(left.name.toLowerCase(), right.name.toLowerCase()));
 }
