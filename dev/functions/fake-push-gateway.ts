@@ -18,6 +18,9 @@ export class FakePushGateway implements PushGateway {
       this.pendingFailureCount--;
       throw new Error(`Simulated failure of push ${payload.id}`);
     }
-    this.sentMessages.push({ userId, payload });
+    const isRepeated = this.sentMessages.some(
+      (message) => message.userId === userId && message.payload.id === payload.id,
+    );
+    if (!isRepeated) this.sentMessages.push({ userId, payload });
   }
 }

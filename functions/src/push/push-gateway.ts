@@ -4,7 +4,10 @@ import type { PushPayload } from "@/domain/schemas/notice";
 
 export interface PushGateway {
   registerDevice(userId: string, token: string): Promise<void>;
-  /** Delivers `payload` to every registered device of the user, and rejects on failure. */
+  /**
+   * Delivers `payload` to every registered device of the user, and rejects on failure. A
+   * `payload.id` that the user was already sent is ignored.
+   */
   send(userId: string, payload: PushPayload): Promise<void>;
 }
 
