@@ -1,4 +1,4 @@
-import { createStore } from "zustand/vanilla";
+import { type StoreApi, createStore } from "zustand/vanilla";
 import { shallow } from "zustand/vanilla/shallow";
 
 import type { AccountStore } from "@/data/store/account-store";
@@ -23,6 +23,8 @@ export interface ReconcilerState {
   permissions?: NotificationPermissions;
   /** The planned requests in no particular order, whether or not notifications are permitted. */
   plannedRequests?: readonly NotificationRequest[];
+  /** The device's clock at the latest run. */
+  plannedAt: number;
 }
 
 function hasSameContent(
@@ -40,7 +42,7 @@ function hasSameContent(
 
 /** Keeps the system's pending notifications equal to the plan, one run at a time. */
 export class AlertReconciler {
-  readonly state = createStore<ReconcilerState>(() => ({}));
+  readonly state: StoreApi<ReconcilerState>;
   private readonly enqueue = createSerialQueue();
   private readonly planRequests = createRequestPlanner();
   /** Mirrors the system's list between reads, so a run without changes makes no system call. */
@@ -55,7 +57,9 @@ export class AlertReconciler {
   constructor(
     private readonly store: AccountStore,
     private readonly scheduler: NotificationScheduler,
-  ) {}
+  ) {
+    this.state = createStore(() => ({ plannedAt: store.services.getCurrentTime() }));
+  }
 
   /** Replans and applies the difference. Calls share a run that has not started. Never rejects. */
   reconcileAlerts(): Promise<void> {
@@ -127,7 +131,7 @@ export class AlertReconciler {
     const unverifiedIds = this.listUnverifiedIds(currentTime);
     const capacity = Math.max(0, scheduler.capacity - unverifiedIds.length);
     const plannedRequests = this.planRequests(this.store.getState(), currentTime, capacity);
-    this.state.setState({ plannedRequests });
+    this.state.setState({ plannedRequests, plannedAt: currentTime });
 
     const retainedIds = new Set(unverifiedIds);
     const changedRequests = plannedRequests.filter((request) => {

@@ -1,0 +1,121 @@
+import type { ReactElement } from "react";
+
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { requestConfirmation, showSaveError, showToast } from "@/components/feedback/overlays";
+import { ChoiceField, SwitchField } from "@/components/form/choice-fields";
+import { DateTimeField } from "@/components/form/date-time-field";
+import { FormScreen } from "@/components/form/form-screen";
+import { TextField } from "@/components/form/text-fields";
+import { AppText } from "@/components/ui/app-text";
+import { IconButton } from "@/components/ui/icon-button";
+import { Column } from "@/components/ui/stack";
+import { deleteReminder } from "@/data/commands/save-reminder";
+import { useAccount, useToday } from "@/data/hooks/use-account";
+import { describeDue } from "@/data/reminders/alert-requests";
+import type { ObligationItem } from "@/domain/ledger/summary";
+import { getAlertAmount, getAlertFigures, hasUnpaidDue } from "@/domain/reminders/unpaid-dues";
+import type { Reminder } from "@/domain/schemas/reminder";
+import { useReminderForm } from "@/features/reminders/hooks/use-reminder-form";
+import { listLeadOptions } from "@/features/reminders/lib/reminder-form";
+
+import { AlertPreview } from "./alert-preview";
+import { MissingPermissionBanner } from "./permission-banners";
+
+const REPEAT_ORDER = ["none", "daily", "weekly", "monthly", "hourly_n"] as const;
+
+interface ReminderEditorProps {
+  item: ObligationItem;
+  reminder: Reminder | undefined;
+  onDeleted: () => void;
+}
+
+export function ReminderEditor({ item, reminder, onDeleted }: ReminderEditorProps): ReactElement {
+  const { t } = useTranslation(["reminders", "common"]);
+  const { store } = useAccount();
+  const today = useToday();
+  const { form, rule, followLeadDays } = useReminderForm(item, reminder);
+  const { control } = form;
+  const [repeat, untilPaid] = useWatch({ control, name: ["repeat", "untilPaid"] });
+  const { name, balanceType } = item.obligation;
+  const dueDate = getAlertFigures(item).nextDue?.date;
+  const { amount } = getAlertAmount(item, dueDate, today);
+  const untilPaidHint = untilPaid
+    ? t(repeat === "none" ? "form.untilPaidDaily" : "form.untilPaidOn")
+    : t(dueDate ? "form.untilPaidOff" : "form.untilPaidOffUndated");
+
+  const confirmDeletion = async (reminderId: string): Promise<void> => {
+    const isConfirmed = await requestConfirmation({
+      title: t("form.deleteTitle"),
+      message: t("form.deleteMessage"),
+      confirmLabel: t("common:actions.delete"),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await deleteReminder(store, reminderId);
+    showToast(t("form.deleted"));
+    onDeleted();
+  };
+  const deleteButton = reminder && (
+    <IconButton
+      icon="trash-outline"
+      label={t("form.delete")}
+      onPress={() => confirmDeletion(reminder.id).catch(showSaveError)}
+    />
+  );
+
+  return (
+    <FormScreen
+      title={t(reminder ? "form.editTitle" : "form.addTitle")}
+      form={form}
+      headerActions={deleteButton}
+    >
+      <Column gap="none">
+        <AppText variant="heading">{name}</AppText>
+        {hasUnpaidDue(item) && (
+          <AppText variant="footnote" color="muted">
+            {describeDue({ balanceType, amount, dueDate, alertDate: today })}
+          </AppText>
+        )}
+      </Column>
+      <MissingPermissionBanner />
+      <DateTimeField control={control} name="date" mode="date" label={t("form.date")} />
+      <DateTimeField control={control} name="time" mode="time" label={t("form.time")} />
+      <ChoiceField
+        control={control}
+        name="repeat"
+        label={t("form.repeat")}
+        options={REPEAT_ORDER.map((value) => ({ value, label: t(`form.repeats.${value}`) }))}
+      />
+      {repeat === "hourly_n" && (
+        <TextField
+          control={control}
+          name="everyHours"
+          label={t("form.everyHours")}
+          inputMode="numeric"
+          selectTextOnFocus
+        />
+      )}
+      {!!dueDate && (
+        <ChoiceField
+          control={control}
+          name="leadDays"
+          label={t("form.leadDays")}
+          options={listLeadOptions()}
+          onSelect={followLeadDays}
+        />
+      )}
+      <Column gap="none">
+        <SwitchField
+          control={control}
+          name="untilPaid"
+          label={t("form.untilPaid")}
+          hint={untilPaidHint}
+        />
+        {reminder && <SwitchField control={control} name="active" label={t("form.active")} />}
+      </Column>
+      <AlertPreview rule={rule} item={item} />
+    </FormScreen>
+  );
+}
