@@ -1,0 +1,1 @@
+export { PinSettingsScreen as default } from "@/features/pin-lock/screens/pin-settings-screen";
