@@ -112,7 +112,7 @@ export const settings = {
       sharing: {
         title: "Sharing ends",
         description:
-          "Payments you recorded on other people's debts stay, so their balances are right.",
+          "Payments and receipts you added to other people's debts stay, so their balances are right.",
       },
       subscription: {
         title: "A subscription isn't cancelled",

@@ -108,7 +108,7 @@ export const settings: Translation<"settings"> = {
       sharing: {
         title: "Matatapos ang pag-share",
         description:
-          "Mananatili ang mga bayad na itinala mo sa utang ng iba, para tama ang balanse nila.",
+          "Mananatili ang mga bayad at resibong itinala mo sa utang ng iba, para tama ang balanse nila.",
       },
       subscription: {
         title: "Hindi nakakansela ang subscription",

@@ -7,6 +7,7 @@ import { showToast } from "@/components/feedback/overlays";
 import { FormScreen } from "@/components/form/form-screen";
 import { PasswordField } from "@/components/form/text-fields";
 import { useAppForm } from "@/components/form/use-app-form";
+import { useAccount } from "@/data/hooks/use-account";
 import {
   MINIMUM_PASSWORD_LENGTH,
   currentPasswordField,
@@ -17,7 +18,6 @@ import { ForgotPasswordButton } from "@/features/settings/components/forgot-pass
 import { verifyPassword } from "@/features/settings/lib/verify-password";
 import { i18n } from "@/lib/i18n";
 import { closeScreen } from "@/lib/navigation";
-import { useServices } from "@/services/services-context";
 
 const schema = z
   .object({ password: currentPasswordField, newPassword: newPasswordField })
@@ -28,13 +28,13 @@ const schema = z
 
 export function ChangePasswordScreen(): ReactElement {
   const { t } = useTranslation(["settings", "auth"]);
-  const { auth } = useServices();
+  const account = useAccount();
   const form = useAppForm({
     schema,
     defaultValues: { password: "", newPassword: "" },
     async save({ password, newPassword }): Promise<(() => void) | void> {
-      if (!(await verifyPassword(auth.reauthenticate(password), form))) return;
-      await auth.changePassword(newPassword);
+      if (!(await verifyPassword(account, password, form))) return;
+      await account.services.auth.changePassword(newPassword);
       showToast(t("password.changed"));
       return closeScreen;
     },

@@ -8,26 +8,12 @@ import { PasswordField } from "@/components/form/text-fields";
 import { useAppForm } from "@/components/form/use-app-form";
 import { AppText } from "@/components/ui/app-text";
 import { useAccount } from "@/data/hooks/use-account";
-import type { Account } from "@/data/session/account";
 import { currentPasswordField, describeAuthError } from "@/features/auth/lib/auth-fields";
 import { ForgotPasswordButton } from "@/features/settings/components/forgot-password-button";
 import { verifyPassword } from "@/features/settings/lib/verify-password";
 import { closeScreen } from "@/lib/navigation";
-import { AuthError } from "@/services/auth-gateway";
 
 const schema = z.object({ password: currentPasswordField });
-
-async function renewCredentials(
-  { userId, email, services: { auth } }: Account,
-  password: string,
-): Promise<void> {
-  // Firebase notifies its subscribers only when the uid changes, so a revoked user is removed first.
-  await auth.signOut();
-  if ((await auth.signIn(email, password)).userId === userId) return;
-  // `email` now belongs to another account, which must not act on this one's data.
-  await auth.signOut();
-  throw new AuthError("invalid_credentials");
-}
 
 /** Renews revoked credentials without closing the account, so its data, alerts and PIN stay. */
 export function ResumeSyncScreen(): ReactElement {
@@ -37,7 +23,7 @@ export function ResumeSyncScreen(): ReactElement {
     schema,
     defaultValues: { password: "" },
     async save({ password }): Promise<(() => void) | void> {
-      if (await verifyPassword(renewCredentials(account, password), form)) return closeScreen;
+      if (await verifyPassword(account, password, form)) return closeScreen;
     },
     describeError: describeAuthError,
     shouldConfirmDiscard: false,

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { Screen } from "@/components/layout/screen";
 import { Section } from "@/components/ui/section";
 import { SwitchRow } from "@/components/ui/switch-row";
+import { usePinLock } from "@/features/pin-lock/hooks/use-pin-lock";
 import { LanguageRow } from "@/features/settings/components/language-row";
 import { LinkRow } from "@/features/settings/components/link-row";
 import { ProfileCard } from "@/features/settings/components/profile-card";
@@ -13,8 +14,9 @@ import { SyncRow } from "@/features/settings/components/sync-row";
 import { usePreferences } from "@/features/settings/hooks/use-preferences";
 
 export function SettingsScreen(): ReactElement {
-  const { t } = useTranslation(["settings", "common"]);
+  const { t } = useTranslation(["settings", "common", "pinLock"]);
   const [profile, savePreferences] = usePreferences();
+  const hasPin = usePinLock().record !== null;
   return (
     <Screen kind="tab" title={t("common:tabs.settings")}>
       <ProfileCard />
@@ -43,7 +45,19 @@ export function SettingsScreen(): ReactElement {
           title={t("links.premium")}
           href="/premium"
         />
+        <LinkRow
+          icon="lock-closed-outline"
+          title={t("pinLock:title")}
+          subtitle={t(hasPin ? "pinLock:on" : "pinLock:off")}
+          href="/pin-settings"
+        />
         <LinkRow icon="key-outline" title={t("password.title")} href="/change-password" />
+        <LinkRow
+          icon="trash-outline"
+          tone="danger"
+          title={t("deletion.title")}
+          href="/delete-account"
+        />
       </Section>
       <Section title={t("sections.support")}>
         <LinkRow icon="help-circle-outline" title={t("links.help")} href="/help" />
