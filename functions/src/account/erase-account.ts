@@ -27,6 +27,7 @@ const OWNED_COLLECTIONS: readonly OwnedCollection[] = [
   { collection: "budgetEntries", ownerField: "ownerId" },
   { collection: "backups", ownerField: "userId", hasChunks: true },
   { collection: "pushMessages", ownerField: "userId" },
+  { collection: "pushDeliveries", ownerField: "userId" },
 ];
 
 async function deleteOwnedDocuments(

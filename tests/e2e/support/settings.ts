@@ -1,4 +1,4 @@
-import { expect, getButton, getText, openTab } from "./app";
+import { expect, getButton, getField, getText, openTab } from "./app";
 
 /** Opens the Settings row whose accessible name is `name`, a string or a pattern. */
 export async function openSetting(page, name) {
@@ -16,4 +16,23 @@ export async function signOut(page) {
   await openSetting(page, "Sign out");
   await getButton(page.getByRole("alertdialog"), "Sign out").click();
   await expect(getText(page, "Welcome to Siloy")).toBeVisible();
+}
+
+export async function changeName(page, name) {
+  await openTab(page, "Settings");
+  await page.getByTestId("profile-card").click();
+  await getField(page, "Your name").fill(name);
+  await getButton(page, "Save").click();
+  await expect(getText(page, name)).toBeVisible();
+}
+
+/** Returns the storage entries and the file paths of the device that contain one of `texts`. */
+export function findStoredEntries(page, texts) {
+  return page.evaluate(async (searchTexts) => {
+    const fileRequests = await (await caches.open("siloy-files")).keys();
+    return [
+      ...Object.entries(localStorage).map((entry) => entry.join(" = ")),
+      ...fileRequests.map(({ url }) => url),
+    ].filter((entry) => searchTexts.some((text) => entry.includes(text)));
+  }, texts);
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 
 import { useTranslation } from "react-i18next";
 
@@ -11,6 +11,10 @@ import { closeScreen } from "@/lib/navigation";
 
 export type PinAction = "set" | "change" | "remove" | "biometrics";
 
+interface PinEntryProps {
+  requestedAction?: string;
+}
+
 /** `requestedAction` comes from a link, so only the absence of a PIN may select `set`. */
 function resolveAction(requestedAction: string | undefined, hasPin: boolean): PinAction {
   if (!hasPin) return "set";
@@ -19,7 +23,7 @@ function resolveAction(requestedAction: string | undefined, hasPin: boolean): Pi
     : "change";
 }
 
-export function PinEntryScreen({ requestedAction }: { requestedAction?: string }): ReactElement {
+function PinEntrySteps({ requestedAction }: PinEntryProps): ReactElement {
   const { t } = useTranslation("pinLock");
   const { lock, record } = usePinLock();
   const [action] = useState(() => resolveAction(requestedAction, record !== null));
@@ -49,4 +53,10 @@ export function PinEntryScreen({ requestedAction }: { requestedAction?: string }
       )}
     </Screen>
   );
+}
+
+export function PinEntryScreen(props: PinEntryProps): ReactNode {
+  const { status, record } = usePinLock();
+  // A link at launch mounts this screen before the record is read, when null does not mean "no PIN".
+  return (record !== null || status === "unlocked") && <PinEntrySteps {...props} />;
 }
