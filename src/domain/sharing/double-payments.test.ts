@@ -3,6 +3,7 @@ import { describe, expect, it } from "vitest";
 
 import { computeLedger } from "@/domain/ledger/compute-ledger";
 import { summarizeObligation } from "@/domain/ledger/summary";
+import { getDifferenceId } from "@/domain/payments/row-ids";
 
 import { LAST_ROW_DATE, termsArbitrary } from "../../../tests/support/ledger-arbitraries";
 import { buildObligation, buildPayment } from "../../../tests/support/records";
@@ -67,7 +68,12 @@ describe("possible doubles", () => {
     ["a lowered bill, twice", [{ kind: "waiver", amount: 50_000 }, 250_000, 250_000], ["1", "2"]],
     [
       "a higher bill that both recorded",
-      [320_000, { ...difference, createdAt: 0 }, 320_000, { ...difference, createdAt: 2 }],
+      [
+        320_000,
+        { ...difference, id: getDifferenceId("0") },
+        320_000,
+        { ...difference, id: getDifferenceId("2") },
+      ],
       ["0", "2"],
     ],
   ])("are decided for %s", (_name, rows, expectedIds) => {

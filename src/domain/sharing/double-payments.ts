@@ -1,9 +1,11 @@
 import type { CalendarDate } from "@/domain/calendar-date";
 import { compareStrings } from "@/domain/compare-strings";
+import { groupBy } from "@/domain/group-by";
 import { computeLedger } from "@/domain/ledger/compute-ledger";
 import { sumUnpaidThrough } from "@/domain/ledger/list-dues";
 import { sumRows } from "@/domain/ledger/rows";
 import type { LedgerFigures, LedgerTerms } from "@/domain/ledger/types";
+import { getDifferenceId } from "@/domain/payments/row-ids";
 import type { Payment } from "@/domain/schemas/payment";
 
 /** Examining a due takes a ledger computation, so only the latest dues with several payments are. */
@@ -37,16 +39,14 @@ function listRepeatedDueDates(rows: readonly Payment[]): CalendarDate[] {
 
 /** Returns each payment for `dueDate`, followed by the charge or waiver that was saved with it. */
 function listEntries(rows: readonly Payment[], dueDate: CalendarDate): Payment[][] {
-  const adjustments = rows.filter(({ reason }) => reason === "bill_difference" || reason === "fee");
+  const differences = groupBy(
+    rows.filter((row) => row.kind !== "payment"),
+    (row) => row.id,
+  );
   return rows
     .filter((row) => row.kind === "payment" && row.targetDueDate === dueDate)
     .sort((left, right) => left.createdAt - right.createdAt || compareStrings(left.id, right.id))
-    .map((payment) => [
-      payment,
-      ...adjustments.filter(
-        (row) => row.recordedBy === payment.recordedBy && row.createdAt === payment.createdAt,
-      ),
-    ]);
+    .map((payment) => [payment, ...(differences.get(getDifferenceId(payment.id)) ?? [])]);
 }
 
 /** Returns the entries that each cover what partial payments left of the due. May omit a sole one. */

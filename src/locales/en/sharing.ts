@@ -101,7 +101,6 @@ export const sharing = {
     undoTitle: "Which payment should be undone?",
     undoMessage:
       "Undo it if it was recorded twice or refunded. If it was really paid twice, keep it.",
-    undone: "Payment undone",
   },
   errors: {
     self_invite: "That's your own email. Enter the email of the person you're inviting.",

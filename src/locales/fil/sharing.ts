@@ -46,7 +46,7 @@ export const sharing: Translation<"sharing"> = {
     message: "I-message siya",
     messageHint: "Hindi nag-e-email ng invite ang Siloy, kaya sabihan mo siya",
     messageText:
-      "Na-share ko sa iyo ang {{name}} sa Siloy. Mag-sign in o mag-sign up gamit ang {{email}}, tapos buksan ang Mga invite sa listahan ng mga naka-share sa iyo.",
+      "Na-share ko sa iyo ang {{name}} sa Siloy. Mag-sign in o mag-sign up gamit ang {{email}}, tapos buksan ang Naka-share sa akin > Mga invite.",
     changeRole: { viewer: "Gawing tagatingin", payer: "Gawing tagabayad" },
     roleChanged: {
       viewer: "Puwede na lang tumingin si {{person}}",
@@ -113,7 +113,6 @@ export const sharing: Translation<"sharing"> = {
     undoTitle: "Aling bayad ang babawiin?",
     undoMessage:
       "Bawiin kung nadoble lang ang tala o na-refund na. Kung dalawang beses talagang nabayaran, panatilihin ito.",
-    undone: "Nabawi ang bayad",
   },
   errors: {
     self_invite: "Sarili mong email iyan. Ilagay ang email ng ii-invite mo.",

@@ -14,6 +14,7 @@ import type { Obligation } from "@/domain/schemas/obligation";
 import { leaveShareContract } from "@/domain/sharing/contracts";
 import { listObligationShares } from "@/domain/sharing/shares";
 import { useSharingRequest } from "@/features/sharing/hooks/use-sharing-request";
+import { describePerson } from "@/features/sharing/lib/describe-person";
 import { closeScreen } from "@/lib/navigation";
 
 import { ShareRow } from "./share-row";
@@ -49,7 +50,7 @@ function MemberSection({ obligation }: { obligation: Obligation }): ReactElement
   const { t } = useTranslation("sharing");
   const { userId } = useAccount();
   const { sendRequest } = useSharingRequest();
-  const { id: obligationId, name, ownerId, memberIds = [], memberNames } = obligation;
+  const { id: obligationId, name, ownerId, memberIds = [] } = obligation;
 
   const leaveShare = async (): Promise<void> => {
     const isConfirmed = await requestConfirmation({
@@ -78,9 +79,7 @@ function MemberSection({ obligation }: { obligation: Obligation }): ReactElement
           key={personId}
           testID="member-row"
           icon="person-outline"
-          title={
-            personId === userId ? t("section.you") : memberNames?.[personId] || t("section.unnamed")
-          }
+          title={describePerson(obligation, personId, userId)}
           subtitle={t(`abilities.${getAccessRole(obligation, personId)!}`)}
         />
       ))}
