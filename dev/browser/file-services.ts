@@ -27,11 +27,17 @@ const files: FileStore = {
   },
 };
 
-async function downloadFile({ name, mimeType, bytes }: SharedFile): Promise<void> {
-  const href = URL.createObjectURL(new Blob([bytes.slice()], { type: mimeType }));
-  Object.assign(document.createElement("a"), { href, download: name }).click();
+let downloadUrl = "";
+
+export async function downloadFile({ name, mimeType, bytes }: SharedFile): Promise<void> {
+  downloadUrl = URL.createObjectURL(new Blob([bytes.slice()], { type: mimeType }));
+  Object.assign(document.createElement("a"), { href: downloadUrl, download: name }).click();
 }
 
 export function createBrowserFileServices(): FileServices {
-  return { files, shareFile: downloadFile };
+  return {
+    files,
+    shareFile: downloadFile,
+    deleteSharedFile: () => URL.revokeObjectURL(downloadUrl),
+  };
 }

@@ -23,6 +23,8 @@ export interface FileServices {
   files: FileStore;
   /** Opens the share sheet with `file`. */
   shareFile(file: SharedFile): Promise<void>;
+  /** Deletes the file last shared, which is kept because the receiving app may read it late. */
+  deleteSharedFile(): void;
 }
 
 const PARTIAL_SUFFIX = ".partial";
@@ -70,5 +72,5 @@ async function shareFile({ name, mimeType, bytes }: SharedFile): Promise<void> {
 }
 
 export function createFileServices(): FileServices {
-  return { files, shareFile };
+  return { files, shareFile, deleteSharedFile: resetShareDirectory };
 }

@@ -1,0 +1,104 @@
+import { randomUUID } from "node:crypto";
+import { basename, dirname } from "node:path";
+
+import { zipSync } from "fflate";
+
+import { createBackup } from "@/data/backup/create-backup";
+import { restoreBackup } from "@/data/backup/restore-backup";
+import { SAFETY_COPY, readSafetyCopy } from "@/data/backup/safety-copy";
+import { readLocalValue } from "@/data/local-values";
+import { getReceiptPath } from "@/data/receipts/receipt-files";
+import { readArchive, writeArchive } from "@/domain/backup/backup-archive";
+
+import { openMemoryArchive } from "../../dev/browser/memory-archive";
+import { computeChecksum } from "../../functions/src/backup/compute-checksum";
+import { buildPayment } from "./records";
+import { openTestStore } from "./test-store";
+
+export function buildReceipt(payment, bytes, fields = {}) {
+  const {
+    id: paymentId,
+    obligationId,
+    obligationOwnerId,
+    recordedBy: uploadedBy,
+    createdAt,
+  } = payment;
+  return {
+    id: randomUUID(),
+    paymentId,
+    obligationId,
+    obligationOwnerId,
+    uploadedBy,
+    sizeBytes: bytes.length,
+    chunkCount: 1,
+    width: 1,
+    height: 1,
+    createdAt,
+    ...fields,
+  };
+}
+
+export function buildVoid(row, recordedBy = row.recordedBy) {
+  const obligation = { id: row.obligationId, ownerId: row.obligationOwnerId };
+  return buildPayment(obligation, {
+    kind: "void",
+    voidedPaymentId: row.id,
+    amount: row.amount,
+    recordedBy,
+  });
+}
+
+/** Opens a test store with in-memory files, and the backup commands bound to it. */
+export async function openBackupDevice(options?) {
+  const device = await openTestStore(options);
+  const { store, userId } = device;
+  const fileContents = new Map();
+  const files = {
+    writeFile: async (path, bytes) => void fileContents.set(path, bytes),
+    readFile: async (path) => fileContents.get(path) ?? null,
+    deleteFile: async (path) => void fileContents.delete(path),
+    listFiles: async (directory) =>
+      [...fileContents.keys()].flatMap((path) =>
+        dirname(path) === directory ? basename(path) : [],
+      ),
+  };
+  const services = { computeChecksum, files };
+  const readReceipt = ({ id }) => files.readFile(getReceiptPath(userId, id));
+
+  return {
+    ...device,
+    services,
+    fileContents,
+    readReceipt,
+    async attachReceipt(payment, bytes, fields?) {
+      const receipt = buildReceipt(payment, bytes, fields);
+      await files.writeFile(getReceiptPath(userId, receipt.id), bytes);
+      await store.commitChanges({ receipts: [receipt] });
+      return receipt;
+    },
+    async exportZip() {
+      const entries = {};
+      const archive = { addEntry: async (path, bytes) => void (entries[path] = bytes) };
+      await writeArchive(
+        archive,
+        { ...(await createBackup(store, computeChecksum)), readReceipt },
+        services,
+      );
+      return zipSync(entries);
+    },
+    restoreZip: async (zipBytes) =>
+      restoreBackup(
+        store,
+        services,
+        await readArchive(openMemoryArchive(zipBytes), userId, services),
+      ),
+    async undoRestore() {
+      const backup = await readSafetyCopy(
+        store,
+        services,
+        readLocalValue(store.getState(), SAFETY_COPY),
+      );
+      return restoreBackup(store, services, { ...backup, readReceipt }, { isUndo: true });
+    },
+  };
+}
