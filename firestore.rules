@@ -302,6 +302,47 @@ service cloud.firestore {
       allow update: if isUser(resource.data.ownerId) && isBudgetEntry(request.resource.data);
     }
 
+    // A client only starts a manual backup. Cloud Functions complete it and enforce retention.
+    match /backups/{backupId} {
+      function isManualUpload(data) {
+        return data.keys().hasOnly(['id', 'createdAt', 'syncedAt', 'userId', 'kind', 'status', 'format', 'version', 'sizeBytes',
+            'chunkCount', 'checksum', 'obligationCount'])
+          && isSynced(data, backupId)
+          // A UUID cannot occupy the derived id of an automatic backup.
+          && backupId.matches('[0-9a-f-]{36}')
+          && isEpochTime(data.createdAt)
+          && data.kind == 'manual'
+          && data.status == 'uploading'
+          && data.format == 'siloy-backup'
+          && isInteger(data.version, 1, 1000)
+          && isInteger(data.sizeBytes, 1, 67108864)
+          && data.chunkCount is int
+          && isInteger(data.chunkCount * 716800 - data.sizeBytes, 0, 716799)
+          && data.checksum.matches('[0-9a-f]{64}')
+          && isInteger(data.obligationCount, 0, 5000);
+      }
+
+      function getBackup() {
+        return get(/databases/$(database)/documents/backups/$(backupId)).data;
+      }
+
+      function acceptsChunk(backup, index) {
+        return isWriter(backup.userId)
+          && backup.kind == 'manual'
+          && backup.status == 'uploading'
+          && isChunk(request.resource.data, index, backup.chunkCount);
+      }
+
+      allow read: if isUser(resource.data.userId);
+      allow create: if isWriter(request.resource.data.userId) && isManualUpload(request.resource.data);
+
+      match /chunks/{index} {
+        allow read: if isUser(getBackup().userId) && getBackup().status == 'complete';
+        allow create: if acceptsChunk(getBackup(), index);
+        allow update: if acceptsChunk(getBackup(), index) && request.resource.data == resource.data;
+      }
+    }
+
     match /devices/{deviceId} {
       function isDevice(data) {
         return isWriter(data.userId) && data.keys().hasOnly(['userId', 'updatedAt']) && isEpochTime(data.updatedAt);
