@@ -1,7 +1,14 @@
-const createProductionConfig = require("../app.config");
+const extendConfig = require("../app.config");
+const { expo } = require("../app.json");
 
-module.exports = () => ({
-  ...createProductionConfig(),
-  platforms: ["ios", "android", "web"],
-  web: { output: "single" },
-});
+// Asset paths are relative to the project root, which is dev/ here.
+const config = JSON.parse(JSON.stringify(expo).replaceAll('"./assets/', '"../assets/'));
+
+module.exports = () =>
+  extendConfig({
+    config: {
+      ...config,
+      platforms: ["ios", "android", "web"],
+      web: { output: "single", favicon: "../assets/splash.png" },
+    },
+  });
