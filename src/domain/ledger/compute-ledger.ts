@@ -71,5 +71,6 @@ export function computeLedger(
     progress: totalAmount === 0 ? 1 : Math.max(0, (totalAmount - remainingAmount) / totalAmount),
     dueRuns,
     interestRows,
+    interestBaseAmount: balance.interestBaseAmount ?? 0,
   };
 }

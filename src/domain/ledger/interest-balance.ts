@@ -105,6 +105,7 @@ export function computeInterestBalance(
     totalAmount,
     dueRuns,
     interestRows,
+    interestBaseAmount: firstUnposted.baseAmount,
     interestDueTodayAmount: firstUnposted.date === today ? firstUnposted.interestAmount : 0,
   };
 }

@@ -46,7 +46,7 @@ export function summarizeObligation(
   userId: string,
 ): ObligationSummary {
   const rows = listEffectiveRows(payments);
-  const { interestRows, ...figures } = computeLedger(terms, rows, today);
+  const { interestRows, interestBaseAmount, ...figures } = computeLedger(terms, rows, today);
   const summary: ObligationSummary = Object.assign(figures, {
     dueThisMonthAmount: 0,
     paidThisMonthAmount: 0,

@@ -1,6 +1,12 @@
 import { LIMITS } from "@/domain/limits";
 import { type Centavos, scaleAmount } from "@/domain/money";
-import { type Schedule, countDatesThrough, createSchedule } from "@/domain/schedule";
+import {
+  PERIODS_PER_YEAR,
+  type Schedule,
+  countDatesThrough,
+  createSchedule,
+} from "@/domain/schedule";
+import type { Frequency } from "@/domain/schemas/obligation";
 
 import type { LedgerTerms } from "./types";
 
@@ -11,8 +17,15 @@ export function getDueSchedule(terms: LedgerTerms): Schedule | null {
   if (terms.type === "one_time" && terms.statement) return createSchedule(terms.statement.dueDate);
   if (!terms.dueDate) return null;
   if (terms.type === "one_time") return createSchedule(terms.dueDate);
-  const frequency = terms.type === "monthly_interest" ? "monthly" : terms.frequency;
-  return createSchedule(terms.dueDate, frequency, terms.dueDay);
+  return createSchedule(terms.dueDate, getFrequency(terms), terms.dueDay);
+}
+
+function getFrequency({ type, frequency = "monthly" }: LedgerTerms): Frequency {
+  return type === "recurring" || type === "installment" ? frequency : "monthly";
+}
+
+export function countPeriodsPerYear(terms: LedgerTerms): number {
+  return PERIODS_PER_YEAR[getFrequency(terms)];
 }
 
 /** Returns the length of an open-ended schedule: its dates within the supported range. */

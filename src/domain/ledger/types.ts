@@ -63,6 +63,7 @@ export interface Balance {
   interestRows?: InterestRow[];
   /** The interest of today's due while it is unposted. */
   interestDueTodayAmount?: Centavos;
+  interestBaseAmount?: Centavos;
 }
 
 export interface LedgerFigures {
@@ -86,4 +87,6 @@ export interface LedgerFigures {
 
 export interface Ledger extends LedgerFigures {
   interestRows: InterestRow[];
+  /** The diminishing base of the first unposted due; 0 for types without interest. */
+  interestBaseAmount: Centavos;
 }

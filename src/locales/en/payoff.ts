@@ -1,1 +1,46 @@
-export const payoff = {} as const;
+export const payoff = {
+  trueCost: {
+    title: "True cost",
+    monthlyRate: "{{rate}} a month",
+    yearlyRate: "{{simpleRate}} a year simple, {{compoundRate}} compounded",
+    rateAbove: "over {{rate}}",
+    received: "Cash received or cash price",
+    total: "Paid in all",
+    extra: "Total extra paid",
+  },
+  title: "Payoff plan",
+  extra: "Extra per month",
+  extraHint: "On top of your dues. When a debt is cleared, its payment moves to the next.",
+  compare: "Compare",
+  strategies: {
+    smallest_first: "Smallest balance first",
+    costliest_first: "Costliest first",
+    unchanged: "Change nothing",
+  },
+  debtFree: "Debt free",
+  never: "No end date",
+  interest: "{{amount}} more in interest",
+  noInterest: "No more interest",
+  endlessInterest: "Interest never stops",
+  saving: "{{amount}} less than if you change nothing.",
+  neverEnds: "Never ends at these payments",
+  neverEndsNotice:
+    "At these payments, {{names}} won't be paid off, even in {{years}} years. An extra amount each month can change that.",
+  moreNames: "{{names}} and {{remainingCount}} more",
+  thisMonth: "Pay this month",
+  thisMonthTotal: "In all",
+  includesExtra: "Includes {{amount}} extra",
+  order: "Order of clearing",
+  notes: {
+    installment: "Paying early ends it sooner but saves no interest",
+    flat: "Its interest stops only when it's fully paid",
+    diminishing: "Each extra peso lowers its interest",
+    card: "The card's own interest isn't counted here",
+    plain: "No interest",
+  },
+  empty: {
+    title: "No debts to plan",
+    message:
+      "Add a loan, hulugan or utang to see when you'll be free of it. Bills aren't part of this plan.",
+  },
+} as const;

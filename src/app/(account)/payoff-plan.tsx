@@ -1,0 +1,1 @@
+export { PayoffPlanScreen as default } from "@/features/payoff/screens/payoff-plan-screen";
