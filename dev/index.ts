@@ -11,4 +11,6 @@ import { DevShell } from "./panel/dev-shell";
 
 // Off by default in a browser, where an inactive tab would otherwise stay displayed behind the active one.
 enableScreens();
-registerApp(createDevServices(APP_ENDPOINTS), DevShell);
+// `?headless` mounts no UI, as when the system launches the app for its background task.
+const isHeadless = globalThis.location?.search === "?headless";
+registerApp(createDevServices(APP_ENDPOINTS), isHeadless ? () => null : DevShell);

@@ -11,7 +11,10 @@ import { ListRow } from "@/components/ui/list-row";
 import { Section } from "@/components/ui/section";
 import { Column, Row } from "@/components/ui/stack";
 import { useSession } from "@/data/hooks/use-account";
+import { toLocalDateTime } from "@/domain/calendar-date";
+import { formatDateTime } from "@/lib/format-date";
 import { logError } from "@/lib/log-error";
+import { useServices } from "@/services/services-context";
 
 import { APP_ENDPOINTS } from "../app-endpoints";
 import { fetchEmulatorEmails } from "../emulator-emails";
@@ -39,6 +42,7 @@ const loadEmails: () => ReturnType<typeof fetchEmulatorEmails> = () =>
 export function DevPanel({ onClose }: { onClose?: () => void }): ReactElement {
   const session = useSession();
   const emails = usePolledList(loadEmails);
+  const alerts = usePolledList(useServices().notificationScheduler.listPending);
 
   const switchAccount = async ({ email, password }: TestLogin): Promise<void> => {
     onClose?.();
@@ -83,6 +87,22 @@ export function DevPanel({ onClose }: { onClose?: () => void }): ReactElement {
                 onPress={() =>
                   Linking.openURL(oobLink.replace("NEW_PASSWORD_HERE", RESET_PASSWORD))
                 }
+              />
+            ))}
+        </Section>
+        <Section
+          title={`Pending alerts (${alerts.length})`}
+          action={{ label: "Run background task", onPress: () => session.runBackgroundTask() }}
+        >
+          {[...alerts]
+            .sort((left, right) => left.fireAt - right.fireAt)
+            .slice(0, MAXIMUM_ROW_COUNT)
+            .map(({ id, title, body, fireAt }) => (
+              <ListRow
+                key={id}
+                title={title}
+                subtitle={body}
+                detail={formatDateTime(toLocalDateTime(fireAt))}
               />
             ))}
         </Section>

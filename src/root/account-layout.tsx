@@ -9,6 +9,7 @@ import { BirdOutfitContext } from "@/components/bird/bird";
 import { OverlayHost } from "@/components/feedback/overlay-host";
 import { AccountContext, useAccountState, useSession } from "@/data/hooks/use-account";
 import { LockGate } from "@/features/pin-lock/components/lock-gate";
+import { InterruptedPickNavigator } from "@/features/receipts/components/interrupted-pick-navigator";
 import { NotificationNavigator } from "@/features/reminders/components/notification-navigator";
 
 function AccountStack(): ReactElement {
@@ -35,6 +36,7 @@ function AccountStack(): ReactElement {
               })}
             />
             <NotificationNavigator />
+            <InterruptedPickNavigator />
           </OverlayHost>
         </LockGate>
       </BirdOutfitContext>

@@ -26,7 +26,7 @@ const buildModel = (items, budgetEntries = []) =>
 
 describe("buildHomeModel", () => {
   it("keeps money lent, shared and archived debts out of total owed", () => {
-    const { totals, nextDueItems } = buildModel([
+    const { totals, nextDues } = buildModel([
       buildItem({ name: "Own", dueDate: "2027-01-20" }, {}, { paidOn: "2026-12-31" }),
       buildItem({ name: "Lent", dueDate: "2027-01-10", balanceType: "receivable" }, {}),
       buildItem(
@@ -42,16 +42,20 @@ describe("buildHomeModel", () => {
       receivableAmount: 900_000,
       sharedOwedAmount: 899_995,
     });
-    expect(nextDueItems.map((item) => item.obligation.name)).toEqual(["Shared", "Own"]);
+    expect(nextDues.map((due) => due.item.obligation.name)).toEqual(["Shared", "Own"]);
   });
 
   it("lists the five earliest dues", () => {
     const items = [19, 12, 28, 11, 25, 14, 10].map((day) =>
       buildItem({ dueDate: `2027-01-${day}` }),
     );
-    expect(
-      buildModel(items).nextDueItems.map((item) => item.summary.nextDue.date.slice(8)),
-    ).toEqual(["10", "11", "12", "14", "19"]);
+    expect(buildModel(items).nextDues.map((due) => due.date.slice(8))).toEqual([
+      "10",
+      "11",
+      "12",
+      "14",
+      "19",
+    ]);
   });
 
   it.each([

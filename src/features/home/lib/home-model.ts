@@ -1,6 +1,8 @@
-import type { AccountState } from "@/data/store/account-state";
+import type { AccountView } from "@/domain/analytics/account-view";
+import { type DueEntry, groupUnpaidDues } from "@/domain/analytics/due-entries";
 import { computeMonthlyBudget } from "@/domain/budget/monthly-budget";
 import { findShortfall } from "@/domain/budget/paydays";
+import { addDays } from "@/domain/calendar-date";
 import { compareByNextDue } from "@/domain/ledger/compare-items";
 import type { ObligationItem } from "@/domain/ledger/summary";
 import { type AccountTotals, computeTotals } from "@/domain/totals";
@@ -11,8 +13,8 @@ const NEXT_DUE_COUNT = 5;
 
 export interface HomeModel {
   totals: AccountTotals;
-  /** The own and shared payable obligations with the earliest unpaid dues. */
-  nextDueItems: ObligationItem[];
+  /** The earliest unpaid dues, own and shared: per obligation, its arrears or else its next due. */
+  nextDues: DueEntry[];
   birdLine: BirdLine;
 }
 
@@ -28,12 +30,7 @@ function selectEarliest(items: readonly ObligationItem[]): ObligationItem[] {
   return earliest;
 }
 
-export function buildHomeModel({
-  items,
-  budgetEntries,
-  userId,
-  today,
-}: Pick<AccountState, "items" | "budgetEntries" | "userId" | "today">): HomeModel {
+export function buildHomeModel({ items, budgetEntries, userId, today }: AccountView): HomeModel {
   const totals = computeTotals(items, userId);
   const budget = computeMonthlyBudget(budgetEntries, totals, today);
   const dueItems = items.filter(
@@ -49,5 +46,11 @@ export function buildHomeModel({
     freeToSpendAmount: budget.incomeAmount > 0 ? budget.freeToSpendAmount : null,
     owedAmount: totals.owedAmount,
   });
-  return { totals, nextDueItems, birdLine };
+  const nextDues = nextDueItems.flatMap((item) =>
+    groupUnpaidDues(
+      [item],
+      item.summary.overdueAmount > 0 ? { throughDate: addDays(today, -1) } : { limit: 1 },
+    ),
+  );
+  return { totals, nextDues, birdLine };
 }

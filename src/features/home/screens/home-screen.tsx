@@ -3,18 +3,19 @@ import { type ReactElement, useMemo } from "react";
 import { router } from "expo-router";
 
 import { useTranslation } from "react-i18next";
-import { useShallow } from "zustand/react/shallow";
 
 import { Screen } from "@/components/layout/screen";
 import { EmptyState, LoadingState } from "@/components/layout/screen-states";
 import { AppText } from "@/components/ui/app-text";
 import { ListRow } from "@/components/ui/list-row";
 import { Section } from "@/components/ui/section";
+import { Column } from "@/components/ui/stack";
 import { useAccount, useAccountState, useIsDownloading } from "@/data/hooks/use-account";
 import { formatAmount } from "@/domain/money";
+import { DueRow } from "@/features/analytics/components/due-row";
 import { InsightLinks } from "@/features/analytics/components/insight-links";
+import { useAccountView } from "@/features/analytics/hooks/use-account-view";
 import { BudgetHomeCard } from "@/features/budget/components/budget-home-card";
-import { NextDueRow } from "@/features/home/components/next-due-row";
 import { SyncBanners, SyncCaption } from "@/features/home/components/sync-notices";
 import { TotalOwedCard } from "@/features/home/components/total-owed-card";
 import { useDayPeriod } from "@/features/home/hooks/use-day-period";
@@ -26,19 +27,12 @@ import { openAddForm } from "@/lib/navigation";
 
 function HomeOverview(): ReactElement {
   const { t } = useTranslation("home");
-  const inputs = useAccountState(
-    useShallow(({ items, budgetEntries, userId, today }) => ({
-      items,
-      budgetEntries,
-      userId,
-      today,
-    })),
-  );
-  const model = useMemo(() => buildHomeModel(inputs), [inputs]);
-  const { nextDueItems, totals } = model;
+  const view = useAccountView();
+  const model = useMemo(() => buildHomeModel(view), [view]);
+  const { nextDues, totals } = model;
   return (
     <>
-      <TotalOwedCard model={model} today={inputs.today} />
+      <TotalOwedCard model={model} today={view.today} />
       <PermissionBanners />
       <BudgetHomeCard />
       <Section
@@ -46,10 +40,12 @@ function HomeOverview(): ReactElement {
         action={{ label: t("calendar"), onPress: () => router.navigate("/calendar") }}
         testID="next-dues"
       >
-        {nextDueItems.map((item) => (
-          <NextDueRow key={item.obligation.id} item={item} today={inputs.today} />
+        {nextDues.map((due) => (
+          <Column key={due.item.obligation.id} testID="next-due-row">
+            <DueRow due={due} />
+          </Column>
         ))}
-        {nextDueItems.length === 0 && <AppText color="muted">{t("noDues")}</AppText>}
+        {nextDues.length === 0 && <AppText color="muted">{t("noDues")}</AppText>}
       </Section>
       {totals.receivableAmount > 0 && (
         <ListRow

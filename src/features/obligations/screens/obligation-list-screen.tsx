@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue, useMemo, useState } from "react";
+import { type ReactElement, useCallback, useDeferredValue, useMemo, useState } from "react";
 
 import { router } from "expo-router";
 
@@ -14,6 +14,7 @@ import { Pill, PillGroup } from "@/components/ui/pills";
 import { Row } from "@/components/ui/stack";
 import { useAccount, useAccountState, useIsDownloading, useToday } from "@/data/hooks/use-account";
 import { useLocalValue } from "@/data/hooks/use-local-value";
+import type { ObligationItem } from "@/domain/ledger/summary";
 import { ListOptions } from "@/features/obligations/components/list-options";
 import {
   type CategoryFilter,
@@ -23,6 +24,7 @@ import {
   sortItems,
 } from "@/features/obligations/lib/list-model";
 import { SORT_PREFERENCE } from "@/features/obligations/lib/sort-preference";
+import { showObligationActions } from "@/features/payments/lib/obligation-actions";
 import { SharedTabHeader } from "@/features/sharing/components/shared-tab-header";
 import { openAddForm } from "@/lib/navigation";
 
@@ -67,6 +69,10 @@ export function ObligationListScreen({ requestedTab }: { requestedTab?: string }
     setCategory("all");
     setQuery(null);
   };
+  const showActions = useCallback(
+    (item: ObligationItem) => showObligationActions(account, item),
+    [account],
+  );
   const emptyKind = sortedItems.length > 0 ? "filtered" : tab;
 
   return (
@@ -114,7 +120,9 @@ export function ObligationListScreen({ requestedTab }: { requestedTab?: string }
       header={tab === "shared" && <SharedTabHeader />}
       items={visibleItems}
       getKey={(item) => item.obligation.id}
-      renderRow={(item) => <ObligationRow item={item} today={today} userId={userId} />}
+      renderRow={(item) => (
+        <ObligationRow item={item} today={today} userId={userId} onLongPress={showActions} />
+      )}
       emptyState={
         isDownloading ? (
           <LoadingState />
