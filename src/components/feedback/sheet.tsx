@@ -42,7 +42,7 @@ export function Sheet({ title, content, actions }: SheetRequest): ReactElement {
       >
         <BottomSheetScrollView>
           <ContentColumn style={styles.content}>
-            <Row justify="space-between">
+            <Row justify="space-between" style={styles.header}>
               <AppText variant="heading" role="heading">
                 {title}
               </AppText>
@@ -87,5 +87,6 @@ const styles = StyleSheet.create((theme, runtime) => ({
     borderRadius: theme.radius.pill,
     backgroundColor: theme.colors.control,
   },
+  header: { marginBottom: theme.spacing.sm },
   content: { paddingBottom: runtime.insets.bottom + theme.spacing.gutter },
 }));

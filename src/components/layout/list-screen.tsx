@@ -4,6 +4,7 @@ import { FlashList, type FlashListProps } from "@shopify/flash-list";
 import { StyleSheet } from "react-native-unistyles";
 
 import { ContentColumn } from "./content-column";
+import { ListCell } from "./list-cell";
 import { BottomSpacer, ScreenFrame, type ScreenFrameProps } from "./screen-frame";
 import { usePullToRefresh } from "./use-pull-to-refresh";
 
@@ -41,6 +42,7 @@ export function ListScreen<Item>({
       {!!toolbar && <ContentColumn style={styles.toolbar}>{toolbar}</ContentColumn>}
       <FlashList
         data={items}
+        CellRendererComponent={ListCell}
         keyExtractor={getKey}
         getItemType={getItemType}
         renderItem={({ item }) => <ContentColumn>{renderRow(item)}</ContentColumn>}

@@ -1,5 +1,7 @@
 import type { ReactElement } from "react";
 
+import { StyleSheet } from "react-native-unistyles";
+
 import type { ColorName } from "@/styles/themes";
 
 import { AppText } from "./app-text";
@@ -27,9 +29,17 @@ export function ValueLine({
       <AppText variant={isTotal ? "bodyStrong" : "body"} color={isTotal ? "text" : "muted"}>
         {label}
       </AppText>
-      <AppText variant="bodyStrong" color={valueColor} testID={testID}>
+      <AppText
+        variant="bodyStrong"
+        color={valueColor}
+        testID={testID}
+        align="right"
+        style={styles.value}
+      >
         {value}
       </AppText>
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ value: { marginLeft: "auto" } });
