@@ -40,13 +40,13 @@ export const obligationForm = {
       description: "Start with today's balance. Add each statement as it comes.",
     },
     hulugan: {
-      label: "Hulugan or pay-later",
+      label: "Hulugan or pay later",
       name: "Hulugan",
       description: "A phone, appliance, motorcycle or online order.",
     },
     government_loan: {
-      label: "SSS or Pag-IBIG loan",
-      name: "SSS or Pag-IBIG loan",
+      label: "Pag-IBIG or SSS loan",
+      name: "Pag-IBIG or SSS loan",
       description: "Yearly interest on what's left, paid monthly.",
     },
     five_six: {
@@ -167,10 +167,10 @@ export const obligationForm = {
   },
   reminder: {
     title: "Remind me",
-    lead_one: "{{count}} day before at {{time}}, then daily until paid",
-    lead_other: "{{count}} days before at {{time}}, then daily until paid",
-    sameDay: "On the day at {{time}}, then daily until paid",
-    undated: "In a week, then daily until paid",
+    lead_one: "{{count}} day before at {{time}}, daily until paid",
+    lead_other: "{{count}} days before at {{time}}, daily until paid",
+    sameDay: "On the day at {{time}}, daily until paid",
+    undated: "Starting in a week, daily until paid",
   },
   edit: {
     statement:
@@ -208,6 +208,7 @@ export const obligationForm = {
     newBalance: "The balance goes from {{previousAmount}} to {{amount}}.",
   },
   errors: {
+    summary: "Not saved yet. Check the fields marked in red.",
     rateMalformed: "Enter a rate like 3 or 2.5, with at most 6 decimals.",
     rateRange: "The rate must be more than 0% and at most {{maximum}}%.",
     total_too_large: "The payments can add up to at most ₱999,999,999.99.",

@@ -1,7 +1,7 @@
 import type { Translation } from "@/locales/types";
 
 export const obligationForm: Translation<"obligationForm"> = {
-  addTitle: "Bagong utang o bayarin",
+  addTitle: "Bagong bayarin",
   editTitle: "I-edit ang detalye",
   saved: "Na-save na",
   chooseTemplate: "Ano ang idadagdag mo?",
@@ -40,13 +40,13 @@ export const obligationForm: Translation<"obligationForm"> = {
       description: "Magsimula sa balanse ngayon. Idagdag ang bawat statement pagdating.",
     },
     hulugan: {
-      label: "Hulugan o pay-later",
+      label: "Hulugan o pay later",
       name: "Hulugan",
       description: "Cellphone, appliance, motor o online order.",
     },
     government_loan: {
-      label: "SSS o Pag-IBIG loan",
-      name: "SSS o Pag-IBIG loan",
+      label: "Pag-IBIG o SSS loan",
+      name: "Pag-IBIG o SSS loan",
       description: "Taunang interes sa natitira, buwanan ang hulog.",
     },
     five_six: {
@@ -208,6 +208,7 @@ export const obligationForm: Translation<"obligationForm"> = {
     newBalance: "Magiging {{amount}} ang balanse mula {{previousAmount}}.",
   },
   errors: {
+    summary: "Hindi pa na-save. Tingnan ang mga may pulang marka.",
     rateMalformed: "Maglagay ng interes gaya ng 3 o 2.5, hanggang 6 na decimal.",
     rateRange: "Dapat higit sa 0% at hindi lalampas sa {{maximum}}% ang interes.",
     total_too_large: "Hanggang ₱999,999,999.99 lang ang kabuuan ng mga hulog.",

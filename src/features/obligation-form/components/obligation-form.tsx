@@ -55,6 +55,9 @@ export function ObligationForm({
   const { promotedFields, focusedField = "amount" } = getTemplate(values.templateId);
   const { primaryFields, secondaryFields } = getFieldLayout(values.type, promotedFields);
   const previousLedger = preview?.plan?.kind === "update" ? target?.summary : undefined;
+  const previewText =
+    preview && describeOutcome(preview.terms, preview.ledger, previousLedger, today);
+  const { errors } = form.formState;
   const renderField = (fieldId: FieldId): ReactElement => (
     <ObligationField
       key={fieldId}
@@ -67,14 +70,14 @@ export function ObligationForm({
     <FormScreen
       title={t(target ? "editTitle" : "addTitle")}
       form={form}
-      preview={preview && describeOutcome(preview.terms, preview.ledger, previousLedger, today)}
+      preview={Object.keys(errors).length > 0 ? t("errors.summary") : previewText}
       testID="obligation-form"
     >
       {children}
       {/* `autoFocus` acts on mount only, so the key remounts the fields. */}
       <Fragment key={String(shouldFocus)}>{primaryFields.map(renderField)}</Fragment>
       <ReminderSwitch {...model} />
-      <Disclosure isExpansionRequired={secondaryFields.some((id) => id in form.formState.errors)}>
+      <Disclosure isExpansionRequired={secondaryFields.some((id) => id in errors)}>
         {secondaryFields.map(renderField)}
       </Disclosure>
       {preview?.terms.principal !== undefined && <TrueCostCard terms={preview.terms} />}

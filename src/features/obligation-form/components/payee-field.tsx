@@ -31,9 +31,7 @@ export function PayeeField(props: FieldProps): ReactElement {
               key={payee}
               icon="person-outline"
               label={payee}
-              onPress={() =>
-                form.setValue("payee", payee, { shouldDirty: true, shouldValidate: true })
-              }
+              onPress={() => form.setValue("payee", payee, { shouldDirty: true })}
             />
           ))}
         </Row>

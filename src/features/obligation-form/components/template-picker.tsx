@@ -17,7 +17,7 @@ import { TEMPLATE_IDS, type TemplateId } from "@/domain/schemas/obligation";
 /** Null is the blank form. */
 const TEMPLATE_CHOICES = [...TEMPLATE_IDS, null];
 /** Fits the longest word of a label at the default text size. */
-const MINIMUM_TILE_WIDTH = 80;
+const MINIMUM_TILE_WIDTH = 84;
 
 function getTemplateIcon(templateId: TemplateId | null): IconName {
   return templateId ? TEMPLATE_ICONS[templateId] : "create-outline";
@@ -75,6 +75,7 @@ const styles = StyleSheet.create((theme, runtime) => ({
     minWidth: MINIMUM_TILE_WIDTH * runtime.fontScale,
     alignItems: "center",
     gap: theme.spacing.xs,
+    paddingHorizontal: 6,
     paddingVertical: theme.spacing.sm,
   },
 }));

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 
 import { router } from "expo-router";
 
@@ -82,6 +82,15 @@ export function useObligationForm(
     save,
   });
   const values = useWatch({ control: form.control }) as FormValues;
+
+  // An error can depend on other fields, and react-hook-form revalidates only the changed one.
+  const {
+    trigger,
+    formState: { isSubmitted },
+  } = form;
+  useEffect(() => {
+    if (isSubmitted) void trigger();
+  }, [values, isSubmitted, trigger]);
 
   const submission = submissionSchema.safeParse({ ...values, ...PREVIEW_OVERRIDES }).data;
   const outcome = submission && predictOutcome(submission, target, today);

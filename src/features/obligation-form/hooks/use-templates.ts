@@ -20,18 +20,17 @@ export function useTemplates({
   values,
 }: ObligationFormModel): (templateId: TemplateId | null) => void {
   const today = useToday();
-  const { setValue, reset, getFieldState } = form;
+  const { setValue, reset } = form;
   const previousDerivedValues = useRef(deriveValues(values));
 
   useEffect(() => {
     const derivedValues = deriveValues(values);
     DERIVED_VALUE_NAMES.forEach((name) => {
       const isUnedited = values[name] === previousDerivedValues.current[name];
-      if (isUnedited && values[name] !== derivedValues[name])
-        setValue(name, derivedValues[name], { shouldValidate: getFieldState(name).invalid });
+      if (isUnedited && values[name] !== derivedValues[name]) setValue(name, derivedValues[name]);
     });
     previousDerivedValues.current = derivedValues;
-  }, [values, setValue, getFieldState]);
+  }, [values, setValue]);
 
   return (templateId) => {
     const uneditedValues = { ...form.formState.defaultValues, ...deriveValues(values) };

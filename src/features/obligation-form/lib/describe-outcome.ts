@@ -73,19 +73,20 @@ function describeRepeatingDues(
   });
 }
 
-function describeDues(terms: LedgerTerms, ledger: LedgerFigures, today: CalendarDate): string[] {
+function describeDues(terms: LedgerTerms, ledger: LedgerFigures, today: CalendarDate): string {
   const { nextDue, remainingAmount, overpaidAmount, overdueAmount } = ledger;
-  if (overpaidAmount > 0) return [t("overpaid", { amount: formatAmount(overpaidAmount) })];
-  if (remainingAmount === 0) return [t("paid")];
-  if (!nextDue) return [t("undated", { amount: formatAmount(remainingAmount) })];
+  if (overpaidAmount > 0) return t("overpaid", { amount: formatAmount(overpaidAmount) });
+  if (remainingAmount === 0) return t("paid");
+  if (!nextDue) return t("undated", { amount: formatAmount(remainingAmount) });
 
   const date = formatWeekdayDate(nextDue.date, today);
   const overdueText =
     overdueAmount > 0 ? t("overdue", { amount: formatAmount(overdueAmount), date }) : undefined;
   const isMature = !!terms.endDate && (terms.endDate <= nextDue.date || terms.endDate < today);
   if (terms.type === "one_time" || (terms.type === "monthly_interest" && isMature))
-    return [overdueText ?? t("single", { amount: formatAmount(nextDue.amount), date })];
-  return [describeRepeatingDues(terms, ledger, nextDue, today), overdueText ?? t("next", { date })];
+    return overdueText ?? t("single", { amount: formatAmount(nextDue.amount), date });
+  const scheduleText = describeRepeatingDues(terms, ledger, nextDue, today);
+  return `${scheduleText}\n${overdueText ?? t("next", { date })}`;
 }
 
 /** Returns the live sentence. `previousLedger` is that of the obligation under edit. */
@@ -95,18 +96,16 @@ export function describeOutcome(
   previousLedger: LedgerFigures | undefined,
   today: CalendarDate,
 ): string {
-  const sentences = describeDues(terms, ledger, today);
-  if (ledger.remainingAmount === 0) return sentences.join(" ");
+  const duesText = describeDues(terms, ledger, today);
+  if (ledger.remainingAmount === 0) return duesText;
 
-  if (terms.balanceType === "receivable") sentences.unshift(t("receivable"));
-  if (previousLedger) {
-    const isUnchanged = previousLedger.remainingAmount === ledger.remainingAmount;
-    sentences.push(
-      t(isUnchanged ? "sameBalance" : "newBalance", {
-        amount: formatAmount(ledger.remainingAmount),
-        previousAmount: formatAmount(previousLedger.remainingAmount),
-      }),
-    );
-  }
-  return sentences.join(" ");
+  const text = terms.balanceType === "receivable" ? `${t("receivable")} ${duesText}` : duesText;
+  if (!previousLedger) return text;
+
+  const isUnchanged = previousLedger.remainingAmount === ledger.remainingAmount;
+  const balanceText = t(isUnchanged ? "sameBalance" : "newBalance", {
+    amount: formatAmount(ledger.remainingAmount),
+    previousAmount: formatAmount(previousLedger.remainingAmount),
+  });
+  return `${text}\n${balanceText}`;
 }

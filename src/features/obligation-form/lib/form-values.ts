@@ -93,7 +93,7 @@ export function createEditValues({ input, defaultScope }: EditBaseline): FormVal
   const isAmountPerDue =
     input.type === "recurring" || (input.type === "installment" && isEvenlyDivided);
   const oneTimeDueMode = input.dueDate ? "date" : "none";
-  return {
+  const values: FormValues = {
     ...BLANK_VALUES,
     ...toRateValues(input),
     templateId: input.templateId ?? null,
@@ -117,4 +117,5 @@ export function createEditValues({ input, defaultScope }: EditBaseline): FormVal
     notes: input.notes ?? "",
     scope: defaultScope,
   };
+  return { ...values, dueMode: getDueMode(values) };
 }
