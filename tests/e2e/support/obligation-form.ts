@@ -65,7 +65,7 @@ export async function saveObligationForm(page) {
 
 /**
  * Adds an obligation from Home or the list and returns its id; `templateId` may be `blank`. It ends
- * on the detail screen, under the permission dialog if this was the device's first reminder.
+ * on the detail screen.
  */
 export async function addObligation(page, templateId, values) {
   await getButton(page, "Add a debt or bill").click();
