@@ -4,7 +4,12 @@ import { useTranslation } from "react-i18next";
 
 import { Screen } from "@/components/layout/screen";
 import { LoadingState, UnavailableScreen } from "@/components/layout/screen-states";
-import { useAccountState, useObligationItem, useToday } from "@/data/hooks/use-account";
+import {
+  useAccountState,
+  useIsDownloading,
+  useObligationItem,
+  useToday,
+} from "@/data/hooks/use-account";
 import { useHistory } from "@/data/hooks/use-history";
 import { createEditBaseline } from "@/domain/obligations/edit-baseline";
 import { TEMPLATE_IDS } from "@/domain/schemas/obligation";
@@ -59,8 +64,8 @@ function EditFormLoader({ obligationId }: { obligationId: string }): ReactElemen
   const item = useObligationItem(obligationId);
   const history = useHistory(obligationId);
   const userId = useAccountState((state) => state.userId);
-  const hasCompletedPull = useAccountState((state) => state.hasCompletedPull);
-  if (item ? item.obligation.ownerId !== userId : hasCompletedPull) return <UnavailableScreen />;
+  const isDownloading = useIsDownloading();
+  if (item ? item.obligation.ownerId !== userId : !isDownloading) return <UnavailableScreen />;
   if (item && history.value) return <EditForm {...item} rows={history.value.payments} />;
   return (
     <Screen kind="modal" title={t("editTitle")}>
