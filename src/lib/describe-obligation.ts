@@ -13,13 +13,15 @@ const DUE_SOON_DAYS = 3;
 
 export type DisplayStatus = ObligationStatus | "due_soon";
 
+export function isDueSoon(dueDate: CalendarDate, today: CalendarDate): boolean {
+  return countDaysBetween(today, dueDate) <= DUE_SOON_DAYS;
+}
+
 export function getDisplayStatus(
   { status, nextDue }: ObligationSummary,
   today: CalendarDate,
 ): DisplayStatus {
-  return status === "active" && nextDue && countDaysBetween(today, nextDue.date) <= DUE_SOON_DAYS
-    ? "due_soon"
-    : status;
+  return status === "active" && nextDue && isDueSoon(nextDue.date, today) ? "due_soon" : status;
 }
 
 /** Rounds `progress` to a percentage that reads 100 only when nothing remains. */

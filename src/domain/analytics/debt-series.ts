@@ -55,7 +55,7 @@ function listBillBalances(
 /**
  * Returns the total owed for each of the ascending `months`, none of which may follow the current
  * one. An obligation counts from its creation or its first row, whichever is earlier; the months
- * before any obligation counts are omitted.
+ * before anything was owed are omitted.
  */
 export function buildDebtSeries(
   { items, userId, today }: AccountView,
@@ -82,7 +82,9 @@ export function buildDebtSeries(
       addAmount(dates[index]!, amount),
     );
   });
-  return monthEnds
+  const points = monthEnds
     .filter((date) => amountsByDate.has(date))
     .map((date) => ({ month: getMonth(date), amount: amountsByDate.get(date)! }));
+  // When nothing was ever owed, the index −1 keeps only the last point.
+  return points.slice(points.findIndex(({ amount }) => amount > 0));
 }

@@ -28,36 +28,37 @@ export interface PayPeriod extends PeriodRange {
 }
 
 /**
- * The first range is the current one: that of the last payday on or before `today` or, when no
- * income is running, of the first payday after it.
+ * The first range is the current one: that of the last payday on or before `today` or, when there
+ * was none this month or last month, of the first payday after it.
  */
 function listRanges(
   incomeEntries: readonly BudgetEntry[],
   today: CalendarDate,
   periodCount: number,
 ): PeriodRange[] {
-  // Maps each payday to its successor in its own schedule, which bounds the last period of an ended income.
+  const earliestDate = getDateInMonth(getMonthIndex(today) - 1, 1);
+  // A payday's successor in its own schedule bounds the last period of an ended income.
   const successors = new Map<CalendarDate, CalendarDate>();
   incomeEntries.forEach((entry) => {
     const schedule = getEntrySchedule(entry);
     if (!schedule) return;
-    const nextIndex = countDatesThrough(schedule, today);
-    for (let index = Math.max(0, nextIndex - 1); index <= nextIndex + periodCount; index++) {
+    const paydayCount = entry.endDate ? countDatesThrough(schedule, entry.endDate) : Infinity;
+    const pastCount = Math.min(paydayCount, countDatesThrough(schedule, today));
+    const endIndex = Math.min(paydayCount, pastCount + periodCount + 1);
+    for (let index = Math.max(0, pastCount - 1); index < endIndex; index++) {
       const payday = schedule.getDate(index);
-      if (entry.endDate && payday > entry.endDate) break;
       const successor = schedule.getDate(index + 1);
       if (successor > (successors.get(payday) ?? payday)) successors.set(payday, successor);
     }
   });
-  const paydays = [...successors.keys()].sort();
-  const currentIndex = Math.max(
-    0,
-    paydays.findLastIndex((payday) => payday <= today),
-  );
-  return paydays.slice(currentIndex, currentIndex + periodCount).map((payday, offset) => ({
-    payday,
-    endDate: addDays(paydays[currentIndex + offset + 1] ?? successors.get(payday)!, -1),
-  }));
+  const paydays = [...successors.keys()].filter((payday) => payday >= earliestDate).sort();
+  return paydays
+    .map((payday, index) => ({
+      payday,
+      endDate: addDays(paydays[index + 1] ?? successors.get(payday)!, -1),
+    }))
+    .filter(({ endDate }) => endDate >= today)
+    .slice(0, periodCount);
 }
 
 /** Rounds cumulatively, so the shares of one month add up to exactly that month's expenses. */

@@ -46,6 +46,17 @@ describe("pay periods", () => {
     );
   });
 
+  it("start at the last payday of an ended income unless that is long past", () => {
+    const ended = buildEntry({
+      frequency: "weekly",
+      startDate: "2026-12-07",
+      endDate: "2026-12-31",
+    });
+    expect(listRanges([ended, buildEntry({})])[0]).toBe("2026-12-28/2027-01-14");
+    const successor = buildEntry({ startDate: "2027-03-15" });
+    expect(listRanges([ended, successor], "2027-03-01")[0]).toBe("2027-03-15/2027-04-14");
+  });
+
   it("need a repeating income", () => {
     expect(listRanges([buildEntry({ frequency: "once", startDate: TODAY })])).toEqual([]);
   });

@@ -27,6 +27,7 @@ export const analytics = {
     action: "Add income",
   },
   summary: {
+    noIncome: "Your budget has no income for this month. Add it to see what's left.",
     leftOver: "Left over",
     moneyIn: "Money in",
     moneyOut: "Money out",
@@ -36,6 +37,7 @@ export const analytics = {
     cashFlow: "Money in and out",
     debt: "Remaining debt",
     monthEnd: "End of {{month}}",
+    debtNote: "Includes the bills still unpaid in each month.",
     firstPoint: "The line starts here",
     decrease: "{{amount}} less than in {{month}}",
     increase: "{{amount}} more than in {{month}}",

@@ -27,7 +27,7 @@ export const budget = {
     edit: "Edit income",
     emptyTitle: "What comes in?",
     emptyMessage: "Sweldo, padala or a sideline",
-    commonNames: "Sweldo,Padala,Sideline,Bonus",
+    commonNames: "Sweldo,Padala,Sideline,Negosyo",
     amountHint: "What you take home each time",
   },
   expense: {

@@ -29,6 +29,7 @@ export const analytics: Translation<"analytics"> = {
     action: "Magdagdag ng kita",
   },
   summary: {
+    noIncome: "Walang kita sa badyet mo para sa buwang ito. Ilagay ito para makita ang matitira.",
     leftOver: "Natira",
     moneyIn: "Pasok",
     moneyOut: "Labas",
@@ -38,6 +39,7 @@ export const analytics: Translation<"analytics"> = {
     cashFlow: "Pasok at labas ng pera",
     debt: "Natitirang utang",
     monthEnd: "Katapusan ng {{month}}",
+    debtNote: "Kasama ang mga bayaring hindi pa bayad sa bawat buwan.",
     firstPoint: "Dito nagsisimula ang linya",
     decrease: "Bumaba ng {{amount}} mula {{month}}",
     increase: "Tumaas ng {{amount}} mula {{month}}",

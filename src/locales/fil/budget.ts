@@ -29,7 +29,7 @@ export const budget: Translation<"budget"> = {
     edit: "I-edit ang kita",
     emptyTitle: "Magkano ang pumapasok?",
     emptyMessage: "Sweldo, padala o raket",
-    commonNames: "Sweldo,Padala,Raket,Bonus",
+    commonNames: "Sweldo,Padala,Raket,Negosyo",
     amountHint: "Ang naiuuwi mo sa bawat sahod",
   },
   expense: {

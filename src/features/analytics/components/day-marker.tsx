@@ -15,7 +15,7 @@ const MARKER_ICONS: Record<DayMarker, { name: IconName; color: ColorName }> = {
   due: { name: "time-outline", color: "accent" },
   overdue: { name: "alert-circle", color: "danger" },
   paid: { name: "checkmark-circle", color: "success" },
-  payday: { name: "cash", color: "warning" },
+  payday: { name: "wallet", color: "warning" },
 };
 
 export function DayMarkerIcon({ marker }: { marker: DayMarker }): ReactElement {

@@ -60,6 +60,9 @@ export function DebtTrendSection({ points }: { points: readonly DebtPoint[] }): 
           selectedIndex={selectedIndex}
           onSelect={setTappedIndex}
         />
+        <AppText variant="caption" color="muted">
+          {t("charts.debtNote")}
+        </AppText>
       </Card>
     </Section>
   );

@@ -8,19 +8,35 @@ import { ListRow } from "@/components/ui/list-row";
 import { useAccount, useToday } from "@/data/hooks/use-account";
 import { getAccessRole } from "@/domain/access";
 import type { DueEntry } from "@/domain/analytics/due-entries";
+import type { CalendarDate } from "@/domain/calendar-date";
 import { formatAmount } from "@/domain/money";
-import { describeObligation } from "@/lib/describe-obligation";
+import { showObligationActions } from "@/features/payments/lib/obligation-actions";
+import { describeObligation, isDueSoon } from "@/lib/describe-obligation";
 import { formatDate, formatRelativeDue } from "@/lib/format-date";
 import { openObligation, openPaymentForm } from "@/lib/navigation";
+import type { Tone } from "@/styles/themes";
+
+function getDueTone({ date, isCovered }: DueEntry, today: CalendarDate): Tone | undefined {
+  if (isCovered) return "success";
+  if (date < today) return "danger";
+  return isDueSoon(date, today) ? "warning" : undefined;
+}
 
 /** Opens Record payment on the due, or the detail when it is covered or the user is a viewer. */
-export const DueRow = memo(function DueRow({ due }: { due: DueEntry }): ReactElement {
+export const DueRow = memo(function DueRow({
+  due,
+  testID = "scheduled-due",
+}: {
+  due: DueEntry;
+  testID?: string;
+}): ReactElement {
   const { t } = useTranslation(["analytics", "common"]);
-  const { userId } = useAccount();
+  const account = useAccount();
+  const { userId } = account;
   const today = useToday();
   const { item, date, lastDate, dueCount, isCovered } = due;
   const { obligation } = item;
-  const tone = isCovered ? "success" : date < today ? "danger" : undefined;
+  const tone = getDueTone(due, today);
 
   const openDue = (): void => {
     closeSheet();
@@ -30,7 +46,7 @@ export const DueRow = memo(function DueRow({ due }: { due: DueEntry }): ReactEle
 
   return (
     <ListRow
-      testID="scheduled-due"
+      testID={testID}
       icon={getObligationIcon(obligation)}
       tone={tone}
       title={obligation.name}
@@ -43,6 +59,7 @@ export const DueRow = memo(function DueRow({ due }: { due: DueEntry }): ReactEle
       detail={isCovered ? t("common:statuses.paid") : formatRelativeDue(date, today)}
       detailColor={tone}
       onPress={openDue}
+      onLongPress={() => showObligationActions(account, item)}
     />
   );
 });

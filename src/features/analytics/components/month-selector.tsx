@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native-unistyles";
 
 import { AppText } from "@/components/ui/app-text";
 import { IconButton } from "@/components/ui/icon-button";
@@ -24,7 +25,7 @@ export function MonthSelector({
 }: MonthControlProps & { firstMonth?: CalendarMonth; lastMonth?: CalendarMonth }): ReactElement {
   const { t } = useTranslation("analytics");
   return (
-    <Row justify="space-between">
+    <Row justify="space-between" style={styles.selector}>
       <IconButton
         icon="arrow-back"
         label={t("months.previous")}
@@ -57,3 +58,12 @@ export function CurrentMonthButton({ month, onChange }: MonthControlProps): Reac
     />
   );
 }
+
+const styles = StyleSheet.create((theme) => ({
+  selector: {
+    borderRadius: theme.radius.pill,
+    borderWidth: 1,
+    borderColor: theme.colors.border,
+    backgroundColor: theme.colors.card,
+  },
+}));

@@ -15,18 +15,22 @@ import { HeroFigure } from "./hero-figure";
 export function MonthSummaryCard({ analytics }: { analytics: MonthlyAnalytics }): ReactElement {
   const { t } = useTranslation("analytics");
   const isPast = analytics.month < getMonth(useToday());
-  const terms = [
-    { label: t("summary.moneyIn"), amount: analytics.incomeAmount },
-    { label: t("summary.moneyOut"), amount: analytics.expenseAmount + analytics.paidAmount },
-    ...(isPast ? [] : [{ label: t("summary.stillDue"), amount: analytics.dueAmount }]),
-  ];
+  const hasIncome = analytics.incomeAmount > 0;
+  const moneyIn = { label: t("summary.moneyIn"), amount: analytics.incomeAmount };
+  const moneyOut = {
+    label: t("summary.moneyOut"),
+    amount: analytics.expenseAmount + analytics.paidAmount,
+  };
+  const balance = {
+    label: t(isPast ? "summary.leftOver" : "terms.freeToSpend"),
+    amount: analytics.leftAmount,
+  };
+  const stillDue = { label: t("summary.stillDue"), amount: analytics.dueAmount };
+  const terms = [moneyIn, ...(hasIncome ? [moneyOut] : []), ...(isPast ? [] : [stillDue])];
   return (
     <Card variant="hero" testID="month-summary">
-      <HeroFigure
-        label={t(isPast ? "summary.leftOver" : "terms.freeToSpend")}
-        amount={analytics.leftAmount}
-        testID="analytics-left-amount"
-      />
+      {/* Without an income, a negative balance would report missing data as a deficit. */}
+      <HeroFigure {...(hasIncome ? balance : moneyOut)} testID="analytics-headline" />
       <Divider isOnHero />
       <Row justify="space-between" gap="md" isWrapping>
         {terms.map(({ label, amount }) => (

@@ -7,6 +7,7 @@ import { useTranslation } from "react-i18next";
 import { ListScreen } from "@/components/layout/list-screen";
 import { Screen } from "@/components/layout/screen";
 import { LoadingState } from "@/components/layout/screen-states";
+import { Banner } from "@/components/ui/banner";
 import { Section } from "@/components/ui/section";
 import { useAllHistories } from "@/data/hooks/use-history";
 import { type MonthlyAnalytics, buildMonthlyAnalytics } from "@/domain/analytics/monthly-analytics";
@@ -20,13 +21,26 @@ import { MonthSummaryCard } from "@/features/analytics/components/month-summary-
 import { OutflowSection } from "@/features/analytics/components/outflow-section";
 import { useAccountView } from "@/features/analytics/hooks/use-account-view";
 
+function openIncomeForm(): void {
+  router.navigate("/budget-entry");
+}
+
 function MonthSections({ analytics }: { analytics: MonthlyAnalytics }): ReactElement {
   const { t } = useTranslation("analytics");
   const { cashFlows, debtSeries, outflows, dues } = analytics;
+  const hasCashFlow = cashFlows.some(
+    (flow) => flow.incomeAmount + flow.expenseAmount + flow.paidAmount > 0,
+  );
   return (
     <>
       <MonthSummaryCard analytics={analytics} />
-      <CashFlowSection cashFlows={cashFlows} />
+      {analytics.incomeAmount === 0 && (
+        <Banner
+          message={t("summary.noIncome")}
+          actions={[{ label: t("empty.action"), onPress: openIncomeForm }]}
+        />
+      )}
+      {hasCashFlow && <CashFlowSection cashFlows={cashFlows} />}
       {debtSeries.length > 0 && <DebtTrendSection points={debtSeries} />}
       {outflows.length > 0 && <OutflowSection outflows={outflows} />}
       {dues.length > 0 && <Section title={t("upcomingBills")} />}
@@ -51,7 +65,7 @@ export function AnalyticsScreen(): ReactElement {
         <AccountEmptyState
           title={t("empty.title")}
           message={t("empty.message")}
-          action={{ label: t("empty.action"), onPress: () => router.navigate("/budget-entry") }}
+          action={{ label: t("empty.action"), onPress: openIncomeForm }}
         />
       </Screen>
     );

@@ -39,7 +39,7 @@ function AgendaRow({ row }: { row: CalendarRow }): ReactElement {
     case "income":
       return (
         <ListRow
-          icon="cash-outline"
+          icon="wallet-outline"
           tone="warning"
           title={row.entry.name}
           subtitle={t(

@@ -36,7 +36,7 @@ function OutlookCard({ plans }: { plans: readonly PaydayPlan[] }): ReactElement 
             label={t(leftAmount < 0 ? "paydays.shortUntil" : "paydays.leftUntil", {
               date: formatDate(endDate, today),
             })}
-            amount={leftAmount}
+            amount={Math.abs(leftAmount)}
             testID="current-payday-left-amount"
           />
         </Column>
