@@ -1,7 +1,10 @@
 import { expect, getButton, getByTestId, getField, getText, openTab, test } from "./support/app";
+import { chooseSheetAction } from "./support/payments";
 import { signInToSampleHousehold } from "./support/sample-household";
 
-test("the list has tabs, search, a category filter and a remembered sort", async ({ page }) => {
+test("the list has tabs, search, a category filter, a remembered sort and row actions", async ({
+  page,
+}) => {
   await signInToSampleHousehold(page);
   await expect(getByTestId(page, "next-due-row")).toHaveText([
     /Water.*₱480.*2 days late/,
@@ -38,4 +41,9 @@ test("the list has tabs, search, a category filter and a remembered sort", async
   await expect(rows).toHaveText([/Streaming/]);
   await page.reload();
   await expect(rows.first()).toHaveText(/Credit card.*₱17,900/);
+
+  await rows.first().click({ delay: 800 });
+  await chooseSheetAction(page, /^Archive/);
+  await openTab(page, "Archived");
+  await expect(rows).toHaveText([/Credit card.*Archived/]);
 });
