@@ -1,7 +1,13 @@
 import type { DocumentReference, Firestore, Query, Transaction } from "firebase-admin/firestore";
 import type { z } from "zod";
 
-import { type Earnings, commissionSchema, payoutSchema } from "@/domain/earnings/records";
+import { voidCommission } from "@/domain/earnings/commissions";
+import {
+  type Commission,
+  type Earnings,
+  commissionSchema,
+  payoutSchema,
+} from "@/domain/earnings/records";
 
 export async function readDocument<Value>(
   transaction: Transaction,
@@ -32,4 +38,27 @@ export async function readEarnings(
     commissions: await readQuery(transaction, commissions, commissionSchema),
     payouts: await readQuery(transaction, payouts, payoutSchema),
   };
+}
+
+/** Reading the marker in `transaction` serialises it with the deletion of the account. */
+export async function isAccountDeleted(
+  firestore: Firestore,
+  transaction: Transaction,
+  userId: string,
+): Promise<boolean> {
+  return (await transaction.get(firestore.doc(`deletedAccounts/${userId}`))).exists;
+}
+
+/** Applies `voidCommission` with the referrer's balance, which only a released commission needs. */
+export async function planVoid(
+  firestore: Firestore,
+  transaction: Transaction,
+  commission: Commission,
+): Promise<Commission | undefined> {
+  const { status, referrerId } = commission;
+  const needsBalance = status === "available" && referrerId !== undefined;
+  return voidCommission(
+    commission,
+    needsBalance ? await readEarnings(firestore, transaction, referrerId) : undefined,
+  );
 }
