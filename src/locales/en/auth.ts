@@ -4,6 +4,8 @@ export const auth = {
     email: "Email",
     password: "Password",
     passwordHint: "At least {{minimum}} characters.",
+    referralCode: "Referral code",
+    referralCodeHint: "Optional. A friend's code can only be added now.",
   },
   signIn: {
     title: "Sign in",

@@ -6,6 +6,8 @@ export const auth: Translation<"auth"> = {
     email: "Email",
     password: "Password",
     passwordHint: "Hindi bababa sa {{minimum}} character.",
+    referralCode: "Referral code",
+    referralCodeHint: "Opsyonal. Ngayon lang puwedeng ilagay ang code ng kaibigan mo.",
   },
   signIn: {
     title: "Mag-sign in",

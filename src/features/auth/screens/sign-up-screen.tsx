@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect } from "react";
 
 import { router } from "expo-router";
 
@@ -15,25 +15,39 @@ import {
   describeAuthError,
   newPasswordField,
 } from "@/features/auth/lib/auth-fields";
+import { queueReferralCode, referralCodeField } from "@/features/earn/lib/pending-referral";
 import { createOptionalField, emailField, nameField } from "@/lib/form-fields";
 
 const schema = z.object({
   displayName: createOptionalField(nameField),
   email: emailField,
   password: newPasswordField,
+  referralCode: createOptionalField(referralCodeField),
 });
 
-export function SignUpScreen(): ReactElement {
+export function SignUpScreen({
+  linkedReferralCode = "",
+}: {
+  linkedReferralCode?: string;
+}): ReactElement {
   const { t } = useTranslation("auth");
   const session = useSession();
   const form = useAppForm({
     schema,
-    defaultValues: { displayName: "", email: "", password: "" },
-    save: ({ displayName = "", email, password }) =>
-      session.signUp(email, password, ({ profile }) => ({ users: [{ ...profile, displayName }] })),
+    defaultValues: { displayName: "", email: "", password: "", referralCode: linkedReferralCode },
+    save: ({ displayName = "", email, password, referralCode }) =>
+      session.signUp(email, password, ({ profile }) => ({
+        users: [{ ...profile, displayName }],
+        ...queueReferralCode(referralCode),
+      })),
     describeError: describeAuthError,
     shouldConfirmDiscard: false,
   });
+  const { setValue } = form;
+  // A link may arrive while the form is open.
+  useEffect(() => {
+    if (linkedReferralCode) setValue("referralCode", linkedReferralCode);
+  }, [linkedReferralCode, setValue]);
 
   return (
     <FormScreen
@@ -56,6 +70,16 @@ export function SignUpScreen(): ReactElement {
         label={t("fields.password")}
         hint={t("fields.passwordHint", { minimum: MINIMUM_PASSWORD_LENGTH })}
         autoComplete="new-password"
+      />
+      <TextField
+        control={form.control}
+        name="referralCode"
+        label={t("fields.referralCode")}
+        hint={t("fields.referralCodeHint")}
+        autoComplete="off"
+        autoCapitalize="characters"
+        autoCorrect={false}
+        onSubmitEditing={form.submit}
       />
       <Button
         variant="link"

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { Banner } from "@/components/ui/banner";
 import { computeBalances } from "@/domain/earnings/balances";
 import { formatAmount } from "@/domain/money";
-import { useEarnings } from "@/features/earn/hooks/use-earnings";
+import { useEarnings } from "@/features/earn/hooks/use-earnings-queries";
 
 /** Says what deleting the account gives up. It names no amount until the earnings have loaded. */
 export function ForfeitedEarningsBanner(): ReactNode {

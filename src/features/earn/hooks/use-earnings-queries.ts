@@ -1,0 +1,49 @@
+import { useEffect } from "react";
+
+import { useIsFocused } from "expo-router";
+
+import { type UseQueryOptions, type UseQueryResult, useQuery } from "@tanstack/react-query";
+
+import { useAccount, useSyncStatus } from "@/data/hooks/use-account";
+import { type ReferralProgram, getReferralProgramContract } from "@/domain/earnings/callables";
+import type { Earnings } from "@/domain/earnings/records";
+import type { ReferralCounts } from "@/services/earnings/earnings-gateway";
+
+export const EARNINGS_QUERY_KEY = ["earnings"];
+
+/** A query that runs again when its screen gains focus, and when the connection drops or returns. */
+function useServerQuery<Data>(options: UseQueryOptions<Data>): UseQueryResult<Data> {
+  const query = useQuery(options);
+  const isFocused = useIsFocused();
+  const isOffline = useSyncStatus() === "offline";
+  const { refetch, isStale } = query;
+  useEffect(() => {
+    if (isFocused && isStale) void refetch();
+  }, [isFocused, isOffline, isStale, refetch]);
+  return query;
+}
+
+export function useEarnings(): UseQueryResult<Earnings> {
+  const { userId, services } = useAccount();
+  return useServerQuery({
+    queryKey: EARNINGS_QUERY_KEY,
+    queryFn: () => services.earnings.loadEarnings(userId),
+  });
+}
+
+export function useReferralCounts(): UseQueryResult<ReferralCounts> {
+  const { userId, services } = useAccount();
+  return useServerQuery({
+    queryKey: ["referralCounts"],
+    queryFn: () => services.earnings.countReferrals(userId),
+  });
+}
+
+export function useReferralProgram(): UseQueryResult<ReferralProgram> {
+  const { services } = useAccount();
+  return useServerQuery({
+    queryKey: ["referralProgram"],
+    queryFn: () => services.callFunction(getReferralProgramContract, {}),
+    staleTime: Infinity,
+  });
+}
