@@ -9,7 +9,6 @@ import { EmptyState, LoadingState } from "@/components/layout/screen-states";
 import { AppText } from "@/components/ui/app-text";
 import { ListRow } from "@/components/ui/list-row";
 import { Section } from "@/components/ui/section";
-import { Column } from "@/components/ui/stack";
 import { useAccount, useAccountState, useIsDownloading } from "@/data/hooks/use-account";
 import { formatAmount } from "@/domain/money";
 import { DueRow } from "@/features/analytics/components/due-row";
@@ -41,9 +40,7 @@ function HomeOverview(): ReactElement {
         testID="next-dues"
       >
         {nextDues.map((due) => (
-          <Column key={due.item.obligation.id} testID="next-due-row">
-            <DueRow due={due} />
-          </Column>
+          <DueRow key={due.item.obligation.id} due={due} testID="next-due-row" />
         ))}
         {nextDues.length === 0 && <AppText color="muted">{t("noDues")}</AppText>}
       </Section>
