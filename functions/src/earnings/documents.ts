@@ -18,7 +18,7 @@ export async function readDocument<Value>(
   return snapshot.exists ? schema.parse(snapshot.data()) : undefined;
 }
 
-export async function readQuery<Value>(
+async function readQuery<Value>(
   transaction: Transaction,
   query: Query,
   schema: z.ZodType<Value>,

@@ -51,7 +51,7 @@ export const earn = {
     availableOn: "Available on {{date}}",
     held: "In review. Available from {{date}} if approved",
   },
-  premiumLink: "See what you and your friends get",
+  premium: { title: "About Premium", summary: "Daily backups, more colours and bird outfits" },
   terms: {
     title: "Program terms",
     notGuaranteedTitle: "Earnings are not guaranteed",

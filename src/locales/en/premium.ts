@@ -9,7 +9,7 @@ export const premium = {
     heading: "You have Premium",
     since: "Since {{date}}. Salamat for supporting Siloy!",
     manageTitle: "Your subscription",
-    renewal: "It renews automatically.",
+    renewal: "It renews automatically unless you've cancelled.",
     lapse: "If Premium ends, the backups you have aren't deleted.",
   },
   benefits: {

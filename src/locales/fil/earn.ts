@@ -56,7 +56,10 @@ export const earn: Translation<"earn"> = {
     availableOn: "Available sa {{date}}",
     held: "Sinusuri pa. Available mula {{date}} kung maaprubahan",
   },
-  premiumLink: "Tingnan ang makukuha mo at ng mga kaibigan mo",
+  premium: {
+    title: "Tungkol sa Premium",
+    summary: "Backup araw-araw, dagdag na kulay at porma ng siloy",
+  },
   terms: {
     title: "Mga tuntunin ng programa",
     notGuaranteedTitle: "Hindi garantisado ang kita",

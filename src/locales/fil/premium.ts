@@ -11,7 +11,7 @@ export const premium: Translation<"premium"> = {
     heading: "Naka-Premium ka",
     since: "Mula {{date}}. Salamat sa suporta mo sa Siloy!",
     manageTitle: "Subscription mo",
-    renewal: "Kusa itong nagre-renew.",
+    renewal: "Kusa itong nagre-renew maliban kung na-cancel mo na.",
     lapse: "Kapag natapos ang Premium, hindi buburahin ang mga backup mo.",
   },
   benefits: {

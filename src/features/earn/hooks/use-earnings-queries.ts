@@ -4,22 +4,29 @@ import { useIsFocused } from "expo-router";
 
 import { type UseQueryOptions, type UseQueryResult, useQuery } from "@tanstack/react-query";
 
-import { useAccount, useSyncStatus } from "@/data/hooks/use-account";
+import { useAccount, useAccountState, useSyncStatus } from "@/data/hooks/use-account";
 import { type ReferralProgram, getReferralProgramContract } from "@/domain/earnings/callables";
 import type { Earnings } from "@/domain/earnings/records";
 import type { ReferralCounts } from "@/services/earnings/earnings-gateway";
 
 export const EARNINGS_QUERY_KEY = ["earnings"];
 
-/** A query that runs again when its screen gains focus, and when the connection drops or returns. */
+/**
+ * A query that runs again when its screen gains focus and, while it has focus, when the app comes
+ * to the foreground, a notice arrives, or the connection drops or returns.
+ */
 function useServerQuery<Data>(options: UseQueryOptions<Data>): UseQueryResult<Data> {
   const query = useQuery(options);
   const isFocused = useIsFocused();
   const isOffline = useSyncStatus() === "offline";
+  const inbox = useAccountState((state) => state.inbox);
+  const { deviceEvents } = useAccount().services;
   const { refetch, isStale } = query;
   useEffect(() => {
-    if (isFocused && isStale) void refetch();
-  }, [isFocused, isOffline, isStale, refetch]);
+    if (!isFocused || !isStale) return;
+    void refetch();
+    return deviceEvents.subscribeToActivity((activity) => activity === "active" && refetch());
+  }, [deviceEvents, inbox, isFocused, isOffline, isStale, refetch]);
   return query;
 }
 

@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 
 import { Screen } from "@/components/layout/screen";
 import { ListRow } from "@/components/ui/list-row";
+import { Section } from "@/components/ui/section";
 import { computeBalances } from "@/domain/earnings/balances";
 import { BalanceCard } from "@/features/earn/components/balance-card";
 import { EarningsFallback } from "@/features/earn/components/earnings-fallback";
@@ -37,14 +38,16 @@ export function EarnScreen(): ReactElement {
           <BalanceCard balances={computeBalances(earnings.data)} />
           <ReferralCountsSection counts={counts.data} />
           <ReleasesSection commissions={earnings.data.commissions} />
-          <ListRow
-            icon="sparkles-outline"
-            tone="warning"
-            title={t("premium:title")}
-            subtitle={t("premiumLink")}
-            hasChevron
-            onPress={() => router.navigate("/premium")}
-          />
+          <Section title={t("premium.title")}>
+            <ListRow
+              icon="sparkles-outline"
+              tone="warning"
+              title={t("premium:title")}
+              subtitle={t("premium.summary")}
+              hasChevron
+              onPress={() => router.navigate("/premium")}
+            />
+          </Section>
           <ProgramTerms commissionAmount={program.data.commissionAmount} />
         </>
       ) : (
