@@ -9,11 +9,13 @@ import { SAFETY_COPY, readSafetyCopy } from "@/data/backup/safety-copy";
 import { readLocalValue } from "@/data/local-values";
 import { getReceiptPath } from "@/data/receipts/receipt-files";
 import { readArchive, writeArchive } from "@/domain/backup/backup-archive";
+import { listEffectiveRows } from "@/domain/ledger/rows";
+import { createReceiptLookup } from "@/domain/payments/receipt-lookup";
 
 import { openMemoryArchive } from "../../dev/browser/memory-archive";
 import { computeChecksum } from "../../functions/src/backup/compute-checksum";
-import { buildPayment } from "./records";
-import { openTestStore } from "./test-store";
+import { buildObligation, buildPayment } from "./records";
+import { TEST_USER_ID, openTestStore } from "./test-store";
 
 export function buildReceipt(payment, bytes, fields = {}) {
   const {
@@ -100,5 +102,26 @@ export async function openBackupDevice(options?) {
       );
       return restoreBackup(store, services, { ...backup, readReceipt }, { isUndo: true });
     },
+  };
+}
+
+/** Opens a device that holds a debt of ₱10,000 with one payment of ₱1,000. */
+export async function openDeviceWithDebt(obligationFields = {}, paymentFields = {}) {
+  const device = await openBackupDevice();
+  const { store } = device;
+  const obligation = buildObligation(TEST_USER_ID, obligationFields);
+  const payment = buildPayment(obligation, paymentFields);
+  await store.commitChanges({ obligations: [obligation], payments: [payment] });
+  const getHistory = () => store.database.getHistory(obligation.id);
+  return {
+    ...device,
+    obligation,
+    payment,
+    getHistory,
+    appendRows: (...payments) => store.commitChanges({ payments }),
+    listRows: () => listEffectiveRows(getHistory().payments),
+    readRowReceipt: ({ id }) => device.readReceipt(createReceiptLookup(getHistory().receipts)(id)),
+    getRemainingAmount: () =>
+      store.getState().itemsById.get(obligation.id)?.summary.remainingAmount,
   };
 }

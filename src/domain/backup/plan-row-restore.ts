@@ -42,13 +42,15 @@ function applyMemberChanges(
   const isMemberRow = (row: Payment): boolean => row.recordedBy !== ownerId;
   if (!storedRows.some(isMemberRow) && !backupRows.some(isMemberRow)) return backupRows;
 
-  const newRows = new Map(
-    listEffectiveRows(storedRows)
-      .filter(isMemberRow)
-      .map((row) => [row.id, row]),
-  );
+  const indexMemberRows = (rows: readonly Payment[]): Map<string, Payment> =>
+    new Map(rows.filter(isMemberRow).map((row) => [row.id, row]));
+  // The stored version prevails: the server may have anonymised it, or chosen it for a derived id.
+  const storedMemberRows = indexMemberRows(storedRows);
+  const baseRows = backupRows.map((row) => storedMemberRows.get(row.id) ?? row);
+
+  const newRows = indexMemberRows(listEffectiveRows(storedRows));
   const voidsByRowId = groupBy(storedRows, (row) => row.voidedPaymentId);
-  for (const row of backupRows.filter(isMemberRow)) {
+  for (const row of baseRows.filter(isMemberRow)) {
     // The owner's own void is reverted: the restore also voids any row entered in its place.
     const isVoidedByOwnerOnly = voidsByRowId.get(row.id)?.some(isMemberRow) === false;
     if (!newRows.delete(row.id) && !isVoidedByOwnerOnly)
@@ -56,13 +58,13 @@ function applyMemberChanges(
   }
   const context = {
     obligation,
-    payments: backupRows,
+    payments: baseRows,
     userId: ownerId,
     today: toCalendarDate(currentTime),
     // A constant, so that restoring again derives an identical adjustment.
     currentTime: obligation.updatedAt,
   };
-  return listEffectiveRows(backupRows.concat(reconcileStatements(context, [...newRows.values()])));
+  return listEffectiveRows(baseRows.concat(reconcileStatements(context, [...newRows.values()])));
 }
 
 /** Rows of one lineage can differ, because two devices can derive one id for different rows. */

@@ -24,7 +24,7 @@ export const backup = {
     debtCount_one: "{{count}} debt or bill",
     debtCount_other: "{{count}} debts and bills",
     restore: "Restore",
-    empty: "Nothing here yet. Tap Back up now to save your first one.",
+    empty: "Tap Back up now to save your first one.",
     offline: "Connect to see your cloud backups.",
     freeRetention:
       "Your {{manual}} latest manual backups are kept. Premium adds a daily backup and keeps the last {{automatic}}.",

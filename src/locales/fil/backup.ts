@@ -26,7 +26,7 @@ export const backup: Translation<"backup"> = {
     debtCount_one: "{{count}} utang o bayarin",
     debtCount_other: "{{count}} na utang o bayarin",
     restore: "I-restore",
-    empty: "Wala pang laman. I-tap ang Mag-backup ngayon para sa una mong backup.",
+    empty: "I-tap ang Mag-backup ngayon para sa una mong backup.",
     offline: "Kumonekta para makita ang mga cloud backup mo.",
     freeRetention:
       "Nakatabi ang {{manual}} pinakabago mong manual backup. Sa Premium, may backup araw-araw at nakatabi ang huling {{automatic}}.",
