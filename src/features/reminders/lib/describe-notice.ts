@@ -54,7 +54,7 @@ export function describeNotice(
       return buildText(
         i18n.t(`inbox:${kind}.title`),
         entry.collection === "users" ? i18n.t("tabs.settings") : details,
-        kind === "payout_rejected" ? reason : undefined,
+        reason,
         i18n.t(`inbox:${kind}.body`),
       );
   }
