@@ -31,12 +31,16 @@ async function seedSharedDebt() {
       return firestore.getAll(...payments.map(({ id }) => firestore.doc(`payments/${id}`)));
     },
     async triggerRows(snapshots) {
-      for (const snapshot of snapshots) await handleRowCreated({ firestore, pushGateway }, snapshot);
+      for (const snapshot of snapshots)
+        await handleRowCreated({ firestore, pushGateway }, snapshot);
     },
     async triggerUpdate(fields) {
       const before = await debtRef.get();
       await debtRef.update({ revisionId: randomUUID(), ...fields });
-      await handleObligationUpdated({ firestore, pushGateway }, { before, after: await debtRef.get() });
+      await handleObligationUpdated(
+        { firestore, pushGateway },
+        { before, after: await debtRef.get() },
+      );
     },
     listRecipients: (kind) =>
       pushGateway.sentMessages
@@ -49,11 +53,16 @@ const ALL_ROLES = ["owner", "payer", "viewer"];
 
 describe("the trigger on a new row", () => {
   it("announces a payment to the others once, and requests no sync while the due is unchanged", async () => {
-    const { userIds, pushGateway, commitRows, triggerRows, listRecipients } = await seedSharedDebt();
+    const { userIds, pushGateway, commitRows, triggerRows, listRecipients } =
+      await seedSharedDebt();
     const snapshots = await commitRows({ recordedBy: userIds.payer }, { kind: "charge" });
     await triggerRows([...snapshots, ...snapshots]);
     expect(listRecipients("payment_recorded")).toEqual(["owner", "viewer"]);
-    expect(pushGateway.sentMessages[0].payload).toMatchObject({ name: "Utang kay Ate", actorName: "Jun", amount: 100_000 });
+    expect(pushGateway.sentMessages[0].payload).toMatchObject({
+      name: "Utang kay Ate",
+      actorName: "Jun",
+      amount: 100_000,
+    });
     expect(listRecipients("sync")).toEqual([]);
   });
 
@@ -66,13 +75,18 @@ describe("the trigger on a new row", () => {
 
   it("requests a sync when two payments each settle the debt before either trigger runs", async () => {
     const { commitRows, triggerRows, listRecipients } = await seedSharedDebt();
-    await triggerRows([...(await commitRows({ amount: 1_000_000 })), ...(await commitRows({ amount: 1_000_000 }))]);
+    await triggerRows([
+      ...(await commitRows({ amount: 1_000_000 })),
+      ...(await commitRows({ amount: 1_000_000 })),
+    ]);
     expect(listRecipients("sync")).toEqual(ALL_ROLES);
   });
 
   it("sends nothing for restored or imported rows", async () => {
     const { pushGateway, commitRows, triggerRows } = await seedSharedDebt();
-    await triggerRows(await commitRows({ origin: "restore", amount: 1_000_000 }, { origin: "import" }));
+    await triggerRows(
+      await commitRows({ origin: "restore", amount: 1_000_000 }, { origin: "import" }),
+    );
     expect(pushGateway.sentMessages).toEqual([]);
   });
 });
@@ -122,7 +136,10 @@ describe("the Firestore push gateway", () => {
   it("removes a registration that was not renewed for 90 days", async () => {
     const userId = randomUUID();
     await gateway.registerDevice(userId, userId);
-    await createFirestorePushGateway(firestore, () => Date.now() + 91 * 86_400_000).send(userId, payload);
+    await createFirestorePushGateway(firestore, () => Date.now() + 91 * 86_400_000).send(
+      userId,
+      payload,
+    );
     expect(await listDocuments("devices", "userId", userId)).toEqual([]);
     expect(await listQueuedDevices(userId)).toEqual([]);
   });
@@ -130,7 +147,8 @@ describe("the Firestore push gateway", () => {
   it("is called by both deployed triggers", async () => {
     const { userIds, commitRows, triggerUpdate } = await seedSharedDebt();
     await gateway.registerDevice(userIds.owner, userIds.owner);
-    const pollQueue = () => expect.poll(() => listQueuedDevices(userIds.owner), { timeout: 60_000 });
+    const pollQueue = () =>
+      expect.poll(() => listQueuedDevices(userIds.owner), { timeout: 60_000 });
     await commitRows({ amount: 1_000_000 });
     await pollQueue().toHaveLength(1);
     await triggerUpdate({ archived: true });

@@ -17,6 +17,7 @@ const FRAME_CSS = `
   button { min-height: 44px; padding: 8px 20px; border: 0; background: none; cursor: pointer;
     color: #f3f1ea; font: 13px/18px system-ui, sans-serif; text-align: left; white-space: pre-line }
   main > button:first-child::first-line { font-weight: 700 }
+  div { grid-column: 1 / -1; margin-top: -8px }
   div button { color: #9dbbf5; font-weight: 600 }`;
 
 /** `action` is undefined when the notification is dismissed. */

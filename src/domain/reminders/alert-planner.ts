@@ -38,7 +38,7 @@ export interface SummaryAlert {
 
 export type PlannedAlert = DueAlert | SummaryAlert;
 
-export interface PlannerSettings {
+interface PlannerSettings {
   preferences: Pick<Preferences, "reminderTime" | "quietHours">;
   snoozes: readonly Snooze[];
   currentTime: number;

@@ -25,7 +25,7 @@ export interface DueAlert {
 }
 
 /** Returns the first `minimumCount` alerts of `rule`, and any further ones up to `throughEpochDay`. */
-export type AlertLister = (
+type AlertLister = (
   rule: ReminderRule,
   item: ObligationItem,
   minimumCount: number,

@@ -6,7 +6,7 @@ export interface NotificationPermissions {
 }
 
 /** What a notification is about. Only the kind `due` has action buttons; `notice` has no sound. */
-export interface NotificationSubject {
+interface NotificationSubject {
   kind: "due" | "summary" | "notice" | "test";
   obligationId?: string;
   /** The latest due that the notification's amount includes. */

@@ -18,7 +18,10 @@ export const expectNotifications = (page, list) => expect.poll(() => listNotific
 export function setNotificationPermissions(page, permissions) {
   return page.evaluate(
     ([key, changes]) => {
-      localStorage.setItem(key, JSON.stringify({ ...JSON.parse(localStorage.getItem(key)), ...changes }));
+      localStorage.setItem(
+        key,
+        JSON.stringify({ ...JSON.parse(localStorage.getItem(key)), ...changes }),
+      );
       document.dispatchEvent(new Event("visibilitychange"));
     },
     [SYSTEM_STATE_KEY, permissions],

@@ -14,7 +14,7 @@ import type { NotificationResponse } from "@/services/notifications/notification
 function openResponse({ action, subject }: NotificationResponse, state: AccountState): void {
   const { kind, obligationId, dueDate } = subject;
   if (kind === "test") return;
-  if (!obligationId) return router.navigate("/inbox");
+  if (!obligationId) return router.navigate(kind === "summary" ? "/" : "/inbox");
   const item = state.itemsById.get(obligationId);
   if (item && action !== "open") {
     if (hasUnpaidDue(item, dueDate)) return openPaymentForm(obligationId, dueDate);

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native-unistyles";
 
 import { requestConfirmation, showSaveError, showToast } from "@/components/feedback/overlays";
 import { ChoiceField, SwitchField } from "@/components/form/choice-fields";
@@ -10,7 +11,7 @@ import { FormScreen } from "@/components/form/form-screen";
 import { TextField } from "@/components/form/text-fields";
 import { AppText } from "@/components/ui/app-text";
 import { IconButton } from "@/components/ui/icon-button";
-import { Column } from "@/components/ui/stack";
+import { Column, Row } from "@/components/ui/stack";
 import { deleteReminder } from "@/data/commands/save-reminder";
 import { useAccount, useToday } from "@/data/hooks/use-account";
 import { describeDue } from "@/data/reminders/alert-requests";
@@ -80,8 +81,14 @@ export function ReminderEditor({ item, reminder, onDeleted }: ReminderEditorProp
         )}
       </Column>
       <MissingPermissionBanner />
-      <DateTimeField control={control} name="date" mode="date" label={t("form.date")} />
-      <DateTimeField control={control} name="time" mode="time" label={t("form.time")} />
+      <Row gap="md" align="flex-start" isWrapping>
+        <Column style={styles.dateColumn}>
+          <DateTimeField control={control} name="date" mode="date" label={t("form.date")} />
+        </Column>
+        <Column style={styles.timeColumn}>
+          <DateTimeField control={control} name="time" mode="time" label={t("form.time")} />
+        </Column>
+      </Row>
       <ChoiceField
         control={control}
         name="repeat"
@@ -119,3 +126,8 @@ export function ReminderEditor({ item, reminder, onDeleted }: ReminderEditorProp
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  dateColumn: { flexGrow: 3, flexBasis: 184 },
+  timeColumn: { flexGrow: 2, flexBasis: 124 },
+});

@@ -25,12 +25,12 @@ const REGISTRATION: LocalValueDefinition<{ token?: string; renewedOn?: string }>
   defaultValue: {},
 };
 
-function toInboxEntries(messages: readonly PushMessage[]): InboxEntry[] {
+function toInboxEntries(messages: readonly PushMessage[], currentTime: number): InboxEntry[] {
   return messages.flatMap(({ id, payload, createdAt }) => {
     const { data, error } = pushPayloadSchema.safeParse(payload);
     if (error) logError(`Validating pushMessages/${id}`, error);
     if (!data || data.kind === "sync") return [];
-    return { ...data, kind: data.kind, createdAt, isRead: false };
+    return { ...data, kind: data.kind, createdAt: Math.min(createdAt, currentTime), isRead: false };
   });
 }
 
@@ -63,7 +63,8 @@ export function startPushWorker(account: Account): AccountWorker {
   const consumeMessages = async (messages: readonly PushMessage[]): Promise<void> => {
     if (isStopped || messages.length === 0) return;
     void sync.syncNow();
-    await presentEntries(account, await addInboxEntries(store, toInboxEntries(messages)));
+    const entries = toInboxEntries(messages, services.getCurrentTime());
+    await presentEntries(account, await addInboxEntries(store, entries));
     await deleteMessages(messages);
   };
 
