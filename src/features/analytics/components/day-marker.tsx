@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native-unistyles";
 
 import { AppText } from "@/components/ui/app-text";
 import { Icon, type IconName } from "@/components/ui/icon";
@@ -25,7 +26,7 @@ export function DayMarkerIcon({ marker }: { marker: DayMarker }): ReactElement {
 export function DayMarkerLegend(): ReactElement {
   const { t } = useTranslation("analytics");
   return (
-    <Row justify="center" gap="md" isWrapping aria-hidden>
+    <Row justify="center" gap="md" isWrapping aria-hidden style={styles.legend}>
       {(Object.keys(MARKER_ICONS) as DayMarker[]).map((marker) => (
         <Row key={marker} gap="xs">
           <DayMarkerIcon marker={marker} />
@@ -37,3 +38,7 @@ export function DayMarkerLegend(): ReactElement {
     </Row>
   );
 }
+
+const styles = StyleSheet.create((theme) => ({
+  legend: { paddingHorizontal: theme.spacing.sm },
+}));
