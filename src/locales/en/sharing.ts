@@ -59,7 +59,7 @@ export const sharing = {
     done: "You left {{name}}",
   },
   tab: {
-    total: "Total shared with you",
+    total: "Owed on shared debts and bills",
     totalHint: "Not counted in your own total owed",
     pending: "{{inviteCount}} waiting",
   },

@@ -70,7 +70,7 @@ export const sharing: Translation<"sharing"> = {
     done: "Umalis ka na sa {{name}}",
   },
   tab: {
-    total: "Kabuuang naka-share sa iyo",
+    total: "Babayaran sa mga naka-share",
     totalHint: "Hindi kasama sa sarili mong kabuuang utang",
     pending: "{{inviteCount}} naghihintay",
   },
