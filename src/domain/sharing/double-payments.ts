@@ -6,10 +6,11 @@ import { sumUnpaidThrough } from "@/domain/ledger/list-dues";
 import { sumRows } from "@/domain/ledger/rows";
 import type { LedgerFigures, LedgerTerms } from "@/domain/ledger/types";
 import { getDifferenceId } from "@/domain/payments/row-ids";
+import type { Obligation } from "@/domain/schemas/obligation";
 import type { Payment } from "@/domain/schemas/payment";
 
 /** Examining a due takes a ledger computation, so only the latest dues with several payments are. */
-const EXAMINED_DUE_COUNT = 12;
+const EXAMINED_DUE_COUNTS = { shared: 12, neverShared: 2 };
 
 export interface PossibleDouble {
   dueDate: CalendarDate;
@@ -24,7 +25,7 @@ export interface DoublePaymentSummary {
   alertFigures: LedgerFigures;
 }
 
-export type DoublePaymentTerms = LedgerTerms & { keptPaymentIds?: readonly string[] };
+export type DoublePaymentTerms = LedgerTerms & Pick<Obligation, "keptPaymentIds" | "memberNames">;
 
 /** Returns the due dates that several payments target, oldest first. */
 function listRepeatedDueDates(rows: readonly Payment[]): CalendarDate[] {
@@ -101,11 +102,14 @@ export function summarizeDoublePayments(
   effectiveRows: readonly Payment[],
   today: CalendarDate,
 ): DoublePaymentSummary | undefined {
+  const examinedCount = EXAMINED_DUE_COUNTS[terms.memberNames ? "shared" : "neverShared"];
+  const dueDates = listRepeatedDueDates(effectiveRows).slice(-examinedCount);
+  if (dueDates.length === 0) return undefined;
   const possibleDoubles: PossibleDouble[] = [];
   const surplusRows = new Set<Payment>();
   const isKept = ([payment]: Payment[]): boolean => !!terms.keptPaymentIds?.includes(payment!.id);
 
-  for (const dueDate of listRepeatedDueDates(effectiveRows).slice(-EXAMINED_DUE_COUNT)) {
+  for (const dueDate of dueDates) {
     const entries = listCoveringEntries(terms, effectiveRows, dueDate, today);
     const surplusEntries = entries.some(isKept)
       ? entries.filter((entry) => !isKept(entry))
