@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, useEffect, useLayoutEffect } from "react";
 
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 
 import { StyleSheet } from "react-native-unistyles";
 
@@ -10,6 +10,12 @@ import { usePinLock } from "@/features/pin-lock/hooks/use-pin-lock";
 import { LockScreen } from "@/features/pin-lock/screens/lock-screen";
 import { logError } from "@/lib/log-error";
 import { useServices } from "@/services/services-context";
+
+/**
+ * On iOS `display: none` destroys the native views, which the navigation stack can report as a
+ * dismissal. UIKit already gives no focus to a transparent, non-interactive view; Android does.
+ */
+const CONCEALED_DISPLAY = Platform.OS === "ios" ? "flex" : "none";
 
 /** The system takes its snapshot before JavaScript can draw a cover, so it must conceal it too. */
 function useAppSwitcherProtection(isEnabled: boolean): void {
@@ -27,7 +33,7 @@ function useAppSwitcherProtection(isEnabled: boolean): void {
 
 /**
  * Displays `children` only while the account is unlocked. They stay mounted, so forms and navigation
- * keep their state, but `display: none` removes them from drawing, touch, focus and screen readers.
+ * keep their state, but are removed from drawing, touch, focus and screen readers.
  */
 export function LockGate({ children }: { children: ReactNode }): ReactElement {
   const { status, record, isAppActive } = usePinLock();
@@ -41,7 +47,11 @@ export function LockGate({ children }: { children: ReactNode }): ReactElement {
 
   return (
     <View style={styles.gate}>
-      <View collapsable={false} aria-hidden={isConcealed} style={styles.content(isConcealed)}>
+      <View
+        collapsable={false}
+        aria-hidden={isConcealed}
+        style={[styles.content, isConcealed && styles.concealed]}
+      >
         {children}
       </View>
       {isConcealed && status !== "loading" && <LockScreen />}
@@ -56,7 +66,8 @@ export function LockGate({ children }: { children: ReactNode }): ReactElement {
 
 const styles = StyleSheet.create((theme) => ({
   gate: { flex: 1, backgroundColor: theme.colors.background },
-  content: (isConcealed: boolean) => ({ flex: 1, display: isConcealed ? "none" : "flex" }),
+  content: { flex: 1 },
+  concealed: { opacity: 0, pointerEvents: "none", display: CONCEALED_DISPLAY },
   cover: {
     position: "absolute",
     inset: 0,

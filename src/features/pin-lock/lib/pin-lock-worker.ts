@@ -1,4 +1,4 @@
-import { showToast } from "@/components/feedback/overlays";
+import { closeToast, showToast } from "@/components/feedback/overlays";
 import type { Account, AccountWorker } from "@/data/session/account";
 import { i18n } from "@/lib/i18n";
 import { logError } from "@/lib/log-error";
@@ -17,9 +17,14 @@ export function startPinLockWorker(account: Account): AccountWorker {
       (hadPin) => hadPin && showToast(i18n.t("pinLock:clearedBySignIn")),
       (error) => logError("Removing the PIN after sign-in", error),
     );
+  const unsubscribe = account.services.deviceEvents.subscribeToActivity((activity) =>
+    lock.handleActivity(activity),
+  );
   return {
-    stop: account.services.deviceEvents.subscribeToActivity((activity) =>
-      lock.handleActivity(activity),
-    ),
+    stop() {
+      unsubscribe();
+      // A toast that the lock concealed would otherwise appear on the sign-in screen.
+      closeToast();
+    },
   };
 }

@@ -54,6 +54,12 @@ function LockScreenContent(): ReactElement {
 export function LockScreen(): ReactElement {
   useEffect(() => {
     Keyboard.dismiss();
+    // A link can open a concealed form whose field requests focus.
+    const subscription = Keyboard.addListener("keyboardDidShow", () => Keyboard.dismiss());
+    return () => subscription.remove();
+  }, []);
+
+  useEffect(() => {
     if (Platform.OS !== "android") return;
     // Back would otherwise close the concealed screens.
     const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
@@ -64,7 +70,12 @@ export function LockScreen(): ReactElement {
   }, []);
 
   return (
-    <ScrollView contentContainerStyle={SCROLL_CONTENT_STYLE} bounces={false} testID="lock-screen">
+    <ScrollView
+      style={styles.screen}
+      contentContainerStyle={SCROLL_CONTENT_STYLE}
+      bounces={false}
+      testID="lock-screen"
+    >
       <ContentColumn style={styles.content}>
         <LockScreenContent />
       </ContentColumn>
@@ -75,6 +86,7 @@ export function LockScreen(): ReactElement {
 const SCROLL_CONTENT_STYLE = { flexGrow: 1, justifyContent: "center" } as const;
 
 const styles = StyleSheet.create((theme, runtime) => ({
+  screen: { position: "absolute", inset: 0, backgroundColor: theme.colors.background },
   content: {
     gap: theme.spacing.sm,
     paddingTop: runtime.insets.top + theme.spacing.lg,

@@ -21,8 +21,10 @@ const STATUS_APPEARANCES: Record<SyncStatus, Pick<ListRowProps, "icon" | "tone">
 export function SyncRow(): ReactElement {
   const { t } = useTranslation("settings");
   const { sync } = useAccount();
-  const status = useSyncStatus();
+  const recordStatus = useSyncStatus();
   const pendingSummary = usePendingSummary();
+  // Receipt bytes are uploaded outside the sync engine, so its status does not cover them.
+  const status = recordStatus === "synced" && pendingSummary ? "syncing" : recordStatus;
   const [isBusy, setIsBusy] = useState(false);
 
   const syncNow = async (): Promise<void> => {
