@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, useEffect, useLayoutEffect } from "react";
 
-import { Platform, View } from "react-native";
+import { View } from "react-native";
 
 import { StyleSheet } from "react-native-unistyles";
 
@@ -11,11 +11,7 @@ import { LockScreen } from "@/features/pin-lock/screens/lock-screen";
 import { logError } from "@/lib/log-error";
 import { useServices } from "@/services/services-context";
 
-/**
- * On iOS `display: none` destroys the native views, which the navigation stack can report as a
- * dismissal. UIKit already gives no focus to a transparent, non-interactive view; Android does.
- */
-const CONCEALED_DISPLAY = Platform.OS === "ios" ? "flex" : "none";
+import { ConcealableView } from "./concealable-view";
 
 /** The system takes its snapshot before JavaScript can draw a cover, so it must conceal it too. */
 function useAppSwitcherProtection(isEnabled: boolean): void {
@@ -31,10 +27,7 @@ function useAppSwitcherProtection(isEnabled: boolean): void {
   }, [isEnabled, setAppSwitcherProtection]);
 }
 
-/**
- * Displays `children` only while the account is unlocked. They stay mounted, so forms and navigation
- * keep their state, but are removed from drawing, touch, focus and screen readers.
- */
+/** Displays `children` only while the account is unlocked. They stay mounted and keep their state. */
 export function LockGate({ children }: { children: ReactNode }): ReactElement {
   const { status, record, isAppActive } = usePinLock();
   const isConcealed = status !== "unlocked";
@@ -47,13 +40,7 @@ export function LockGate({ children }: { children: ReactNode }): ReactElement {
 
   return (
     <View style={styles.gate}>
-      <View
-        collapsable={false}
-        aria-hidden={isConcealed}
-        style={[styles.content, isConcealed && styles.concealed]}
-      >
-        {children}
-      </View>
+      <ConcealableView isConcealed={isConcealed}>{children}</ConcealableView>
       {isConcealed && status !== "loading" && <LockScreen />}
       {hasPin && !isConcealed && !isAppActive && (
         <View style={styles.cover} testID="privacy-cover">
@@ -66,8 +53,6 @@ export function LockGate({ children }: { children: ReactNode }): ReactElement {
 
 const styles = StyleSheet.create((theme) => ({
   gate: { flex: 1, backgroundColor: theme.colors.background },
-  content: { flex: 1 },
-  concealed: { opacity: 0, pointerEvents: "none", display: CONCEALED_DISPLAY },
   cover: {
     position: "absolute",
     inset: 0,
