@@ -38,7 +38,5 @@ export function skipPeriod(
 }
 
 export function closeWithoutPaying(store: AccountStore, obligationId: string): Promise<void> {
-  return commitRows(store, obligationId, (context) =>
-    buildClosure(context, store.services.createId),
-  );
+  return commitRows(store, obligationId, buildClosure);
 }

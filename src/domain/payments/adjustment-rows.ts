@@ -79,10 +79,10 @@ function getBillEndDate(context: RowContext): CalendarDate {
 }
 
 /** Waives everything that is left, and ends a bill so that it does not roll forward. */
-export function buildClosure(context: RowContext, createId: () => string): RowChanges {
+export function buildClosure(context: RowContext): RowChanges {
   const endDate = context.obligation.type === "recurring" ? getBillEndDate(context) : undefined;
   const obligation = endDate ? { ...context.obligation, endDate } : undefined;
-  const { dueRuns, payoffAmount } = projectLedger(context, { rows: [], obligation });
+  const { dueRuns, payoffAmount, nextDue } = projectLedger(context, { rows: [], obligation });
   let unwaivedAmount = obligation
     ? sumUnpaidThrough(obligation, dueRuns, obligation.endDate)
     : payoffAmount;
@@ -91,8 +91,11 @@ export function buildClosure(context: RowContext, createId: () => string): RowCh
   const rows: Payment[] = [];
   while (unwaivedAmount > 0) {
     const amount = Math.min(unwaivedAmount, LIMITS.amountCentavos);
-    const fields = { id: createId(), amount, paidOn: context.today };
-    rows.push(buildRow(context, { ...fields, kind: "waiver", reason: "close" }));
+    const storedRows = context.payments.concat(rows);
+    const id = getPeriodRowId("close", context.obligation.id, nextDue?.date, storedRows);
+    rows.push(
+      buildRow(context, { id, kind: "waiver", reason: "close", amount, paidOn: context.today }),
+    );
     unwaivedAmount -= amount;
   }
   return { rows, obligation };

@@ -78,7 +78,6 @@ export function findPaymentDifference(
   }
   // The excess depends on `paidOn`, through interest and statements, so it is projected.
   const { overpaidAmount } = projectLedger(context, buildPayment(context, input));
-  return overpaidAmount > 0
-    ? { reason: "fee", amount: Math.min(amount, overpaidAmount) }
-    : undefined;
+  const excessAmount = Math.min(amount, overpaidAmount - ledger.overpaidAmount);
+  return excessAmount > 0 ? { reason: "fee", amount: excessAmount } : undefined;
 }

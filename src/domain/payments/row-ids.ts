@@ -25,14 +25,14 @@ export function getVoidId(rowId: string): string {
   return `${rowId}_v`;
 }
 
-/** Returns the first id for a skip or a statement on `date` that `storedRows` does not use. */
+/** Returns the first id for `reason` and its due or statement `date` that `storedRows` does not use. */
 export function getPeriodRowId(
-  reason: "skip" | "statement",
+  reason: "skip" | "statement" | "close",
   obligationId: string,
-  date: CalendarDate,
+  date: CalendarDate | undefined,
   storedRows: readonly Payment[],
 ): string {
-  const prefix = `${reason}_${obligationId}_${date}_`;
+  const prefix = `${reason}_${obligationId}_${date ?? "undated"}_`;
   const storedIds = new Set(storedRows.map((row) => row.id));
   let sequenceNumber = 0;
   while (storedIds.has(prefix + sequenceNumber)) sequenceNumber++;

@@ -15,6 +15,9 @@ export interface TemporaryFiles {
 }
 
 async function encodeJpeg(image: ImageRef, files: TemporaryFiles): Promise<ReceiptImage> {
+  // iOS decodes a file at full size when it cannot downsample it.
+  if (Math.max(image.width, image.height) > LIMITS.receiptPixels)
+    throw new Error(`The decoded image exceeds receiptPixels = ${LIMITS.receiptPixels}`);
   for (const compress of JPEG_QUALITIES) {
     const { uri, width, height, base64 } = await image.saveAsync({
       format: SaveFormat.JPEG,

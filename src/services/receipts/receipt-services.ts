@@ -14,8 +14,9 @@ export function createReceiptServices(_firebase: FirebaseClient): ReceiptService
     receiptPicker: createExpoReceiptPicker({
       readBytes: (uri) => new File(uri).bytes(),
       deleteFile(uri) {
+        const file = new File(uri);
         // A URI outside the cache directory would be the user's own photo and not a copy.
-        if (uri.startsWith(Paths.cache.uri)) new File(uri).delete();
+        if (file.exists && file.uri.startsWith(Paths.cache.uri)) file.delete();
       },
     }),
   };

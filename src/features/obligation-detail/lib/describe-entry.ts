@@ -47,7 +47,10 @@ function describeRecorder(
   return isShared ? i18n.t(`obligationDetail:history.${verb}ByYou`) : undefined;
 }
 
-function describeStoredEntry({ row, state }: StoredEntry, context: EntryContext): ListRowProps {
+function describeStoredEntry(
+  { row, state, receipt }: StoredEntry,
+  context: EntryContext,
+): ListRowProps {
   const { obligation, today } = context;
   const isEffective = state === "effective";
   const title = getRowTitle(row, obligation);
@@ -58,7 +61,12 @@ function describeStoredEntry({ row, state }: StoredEntry, context: EntryContext)
   return {
     ...KIND_APPEARANCE[isEffective ? row.kind : "void"],
     title: isEffective ? title : i18n.t(`obligationDetail:history.${state}`, { title }),
-    subtitle: [describeRecorder(row, context), row.method && describeMethod(row.method), skippedDue]
+    subtitle: [
+      describeRecorder(row, context),
+      row.method && describeMethod(row.method),
+      skippedDue,
+      receipt && i18n.t("receipts:attached"),
+    ]
       .filter(Boolean)
       .join(" · "),
     value:

@@ -1,16 +1,14 @@
 import { type SheetAction, requestConfirmation, showSheet } from "@/components/feedback/overlays";
-import { AppText } from "@/components/ui/app-text";
-import { Card } from "@/components/ui/card";
-import { ValueLine } from "@/components/ui/value-line";
 import type { AccountStore } from "@/data/store/account-store";
 import { formatAmount } from "@/domain/money";
 import type { StoredEntry } from "@/domain/payments/history";
 import { canAttachReceipt, canCorrectRow, canUndoRow } from "@/domain/payments/permissions";
 import type { Payment } from "@/domain/schemas/payment";
+import { EntryCard } from "@/features/obligation-detail/components/entry-card";
 import { undoWithFeedback } from "@/features/payments/lib/celebrate-payment";
 import { openCorrectionForm } from "@/features/payments/lib/payment-navigation";
 import { openReceipt } from "@/features/receipts/lib/receipt-navigation";
-import { formatDate, formatWeekdayDate } from "@/lib/format-date";
+import { formatDate } from "@/lib/format-date";
 import { i18n } from "@/lib/i18n";
 
 import { type EntryContext, describeEntry } from "./describe-entry";
@@ -63,21 +61,10 @@ export function showEntrySheet(
   entry: StoredEntry,
   context: EntryContext,
 ): void {
-  const { title, subtitle, value = "" } = describeEntry(entry, context);
-  const { paidOn, note } = entry.row;
+  const rowProps = describeEntry(entry, context);
   showSheet({
-    title,
+    title: rowProps.title,
+    content: <EntryCard row={entry.row} value={rowProps.value} subtitle={rowProps.subtitle} />,
     actions: listEntryActions(store, entry, context),
-    content: (
-      <Card>
-        <ValueLine label={formatWeekdayDate(paidOn)} value={value} isTotal />
-        {!!subtitle && (
-          <AppText variant="footnote" color="muted">
-            {subtitle}
-          </AppText>
-        )}
-        {!!note && <AppText selectable>{note}</AppText>}
-      </Card>
-    ),
   });
 }

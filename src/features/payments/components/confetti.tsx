@@ -10,10 +10,11 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from "react-native-reanimated";
-import { StyleSheet, useUnistyles } from "react-native-unistyles";
+import { StyleSheet } from "react-native-unistyles";
 
 import { BIRD_COLORS } from "@/components/bird/poses";
 import { NEUTRAL_COLORS } from "@/styles/palettes";
+import { TOKENS } from "@/styles/themes";
 
 const BURST_DURATION_MS = 1_600;
 const COLORS = [
@@ -28,7 +29,7 @@ const PARTICLES = Array.from({ length: 42 }, (_, index) => ({
   x: (index * 0.754_877_666) % 1,
   y: (index * 0.569_840_291) % 1,
   angle: (index * index * 37) % 720,
-  color: COLORS[index % COLORS.length],
+  color: COLORS[Math.floor(index / 3) % COLORS.length],
 }));
 
 interface ParticleProps {
@@ -68,8 +69,7 @@ function Particle({
 
 /** Fills the space above the bird with a burst that comes to rest. With reduced motion it starts at rest. */
 export function Confetti(): ReactElement {
-  const { theme } = useUnistyles();
-  const width = Math.min(useWindowDimensions().width, theme.size.column);
+  const width = Math.min(useWindowDimensions().width, TOKENS.size.column);
   const progress = useSharedValue(useReducedMotion() ? 1 : 0);
   useEffect(() => {
     progress.set(withTiming(1, { duration: BURST_DURATION_MS, easing: Easing.out(Easing.exp) }));

@@ -1,6 +1,6 @@
 import type { Href } from "expo-router";
 
-import { showSaveError, showToast } from "@/components/feedback/overlays";
+import { closeToast, showSaveError, showToast } from "@/components/feedback/overlays";
 import { recordPayment } from "@/data/commands/record-payment";
 import { undoPayment } from "@/data/commands/undo-payment";
 import type { Account } from "@/data/session/account";
@@ -14,7 +14,7 @@ import { i18n } from "@/lib/i18n";
 import { logError } from "@/lib/log-error";
 import type { ReceiptImage } from "@/services/receipts/receipt-picker";
 
-import { describeBalance, getBalanceType } from "./describe-balance";
+import { getBalanceType, listBalanceSentences } from "./describe-balance";
 
 export function undoWithFeedback(
   store: AccountStore,
@@ -36,6 +36,8 @@ export async function recordAndCelebrate(
   const { store, userId } = account;
   const previousState = store.getState();
   await recordPayment(account, obligationId, input, receiptImage);
+  // The Undo of an earlier toast would be mistaken for this payment's.
+  closeToast();
   if (input.correctedRow) return showToast(i18n.t("payments:correction.done"));
 
   const { items, itemsById, today } = store.getState();
@@ -57,7 +59,7 @@ export async function recordAndCelebrate(
     : i18n.t(`payments:${getBalanceType(item.obligation)}.recorded`, {
         amount: formatAmount(input.amount),
       });
-  showToast(`${headline} ${describeBalance(item.obligation, item.summary, today)}`, {
+  showToast(`${headline} ${listBalanceSentences(item.obligation, item.summary, today)[0]}`, {
     birdPose: "payment",
     action: {
       label: i18n.t("payments:undo.action"),

@@ -11,19 +11,19 @@ export function getBalanceType({ balanceType = "payable" }: Obligation): "payabl
   return balanceType;
 }
 
-/** Returns a sentence with what is left and what is due next. */
-export function describeBalance(
+/** Returns what is left and what is due next, the more important sentence first. */
+export function listBalanceSentences(
   { type }: Obligation,
   { remainingAmount, overpaidAmount, overdueAmount, nextDue }: LedgerFigures,
   today: CalendarDate,
-): string {
+): string[] {
   if (overpaidAmount > 0)
-    return i18n.t("payments:balance.overpaid", { amount: formatAmount(overpaidAmount) });
-  if (remainingAmount === 0) return i18n.t("payments:balance.paid");
+    return [i18n.t("payments:balance.overpaid", { amount: formatAmount(overpaidAmount) })];
+  if (remainingAmount === 0) return [i18n.t("payments:balance.paid")];
   const remainingText = i18n.t("payments:balance.remaining", {
     amount: formatAmount(remainingAmount),
   });
-  if (!nextDue) return remainingText;
+  if (!nextDue) return [remainingText];
 
   const dueText = i18n.t(
     overdueAmount > 0 ? "payments:balance.overdue" : "payments:balance.nextDue",
@@ -32,16 +32,20 @@ export function describeBalance(
       date: formatDate(nextDue.date, today),
     },
   );
-  if (type === "recurring") return dueText;
-  return nextDue.amount === remainingAmount ? remainingText : `${remainingText} ${dueText}`;
+  if (type === "recurring") return [dueText];
+  return nextDue.amount === remainingAmount ? [remainingText] : [remainingText, dueText];
+}
+
+/** Describes the present balance or, given `changes`, the one that they lead to. */
+export function describeBalance(context: RowContext, changes?: RowChanges): string {
+  return listBalanceSentences(
+    context.obligation,
+    projectLedger(context, changes),
+    context.today,
+  ).join(" ");
 }
 
 /** Returns a form's live sentence about the balance once `changes` are saved. */
 export function describeOutcome(context: RowContext, changes: RowChanges): string {
-  const balance = describeBalance(
-    context.obligation,
-    projectLedger(context, changes),
-    context.today,
-  );
-  return i18n.t("payments:balance.afterSaving", { balance });
+  return i18n.t("payments:balance.afterSaving", { balance: describeBalance(context, changes) });
 }

@@ -17,6 +17,7 @@ export function ReceiptPicture({ uri, contentFit, label = "" }: ReceiptPicturePr
       source={{ uri }}
       recyclingKey={uri}
       cachePolicy="memory"
+      draggable={false}
       contentFit={contentFit}
       allowDownscaling={contentFit !== "contain"}
       accessible={label !== ""}

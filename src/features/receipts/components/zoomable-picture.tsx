@@ -98,7 +98,7 @@ export function ZoomablePicture({ uri }: { uri: string }): ReactElement {
           </Animated.View>
         </View>
       </GestureDetector>
-      <Row style={styles.controls}>
+      <Row gap="none" style={styles.controls}>
         <IconButton
           icon="remove"
           label={t("zoomOut")}
@@ -122,8 +122,9 @@ const styles = StyleSheet.create((theme) => ({
     position: "absolute",
     right: theme.spacing.sm,
     bottom: theme.spacing.sm,
-    padding: theme.spacing.xs,
     borderRadius: theme.radius.pill,
-    backgroundColor: theme.colors.backdrop,
+    borderWidth: 1,
+    borderColor: theme.colors.border,
+    backgroundColor: theme.colors.card,
   },
 }));

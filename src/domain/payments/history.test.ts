@@ -1,0 +1,64 @@
+import { describe, expect, it } from "vitest";
+
+import { TODAY, createRowContext } from "../../../tests/support/row-context";
+import { listHistoryEntries } from "./history";
+
+function listEntries(obligationFields, rowFields, receipts = []) {
+  const { obligation, payments } = createRowContext(obligationFields, rowFields);
+  return listHistoryEntries(obligation, { payments, receipts }, TODAY);
+}
+
+describe("listHistoryEntries", () => {
+  it("lists the newest first, and a day's interest as older than its payments", () => {
+    const loan = { type: "monthly_interest", interestRatePct: 5, dueDate: "2026-11-28" };
+    expect(listEntries(loan, [{ paidOn: "2026-11-28" }])).toMatchObject([
+      { type: "interest", row: { paidOn: "2026-12-28", amount: 50_000 } },
+      { type: "stored" },
+      { type: "interest", row: { paidOn: "2026-11-28" } },
+    ]);
+  });
+
+  it("ends with the instalments that were paid before entry", () => {
+    const terms = {
+      type: "installment",
+      startBalance: 1_279_200,
+      installmentCount: 12,
+      priorInstallmentCount: 4,
+      dueDate: TODAY,
+    };
+    expect(listEntries(terms, [{}]).at(-1)).toMatchObject({
+      type: "prior",
+      row: { amount: 639_600, installmentCount: 4 },
+    });
+  });
+
+  it("marks voided rows, hides a replaced adjustment and gives a correction the newest receipt", () => {
+    const rows = [
+      { id: "first", createdAt: 1 },
+      { id: "first_c1", createdAt: 2 },
+      { id: "first_c2", createdAt: 3 },
+      { id: "second", createdAt: 4 },
+      { id: "adjustment", kind: "charge", reason: "statement" },
+      ...["first", "first_c1", "second", "adjustment"].map((voidedPaymentId) => ({
+        kind: "void",
+        voidedPaymentId,
+      })),
+    ];
+    const receipts = [
+      { id: "newer", paymentId: "first_c1", createdAt: 2 },
+      { id: "older", paymentId: "first", createdAt: 1 },
+    ];
+    expect(
+      listEntries({}, rows, receipts).map(({ row, state, receipt }) => [
+        row.id,
+        state,
+        receipt?.id,
+      ]),
+    ).toEqual([
+      ["second", "undone", undefined],
+      ["first_c2", "effective", "newer"],
+      ["first_c1", "corrected", undefined],
+      ["first", "corrected", undefined],
+    ]);
+  });
+});
