@@ -6,10 +6,10 @@ import type { ObligationItem } from "@/domain/ledger/summary";
 import type { Payment } from "@/domain/schemas/payment";
 import { computeTotals, isOwnPayable } from "@/domain/totals";
 
-export type Milestone = "firstPayment" | "halfway" | "monthOnTime";
+type Milestone = "firstPayment" | "halfway" | "monthOnTime";
 
 /** An account's items immediately before and after a payment on `obligationId`. */
-export interface PaymentEffect {
+interface PaymentEffect {
   obligationId: string;
   previousItems: readonly ObligationItem[];
   items: readonly ObligationItem[];

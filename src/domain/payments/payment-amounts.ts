@@ -7,7 +7,7 @@ import type { Centavos } from "@/domain/money";
 import { type PaymentDifference, type PaymentInput, buildPayment } from "./payment-rows";
 import { type RowContext, projectLedger, projectLedgerWithout } from "./row-context";
 
-export interface AmountSuggestion {
+interface AmountSuggestion {
   kind: "due" | "arrears" | "payoff";
   amount: Centavos;
 }

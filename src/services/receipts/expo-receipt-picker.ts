@@ -9,7 +9,7 @@ import { CameraPermissionError, type ReceiptImage, type ReceiptPicker } from "./
 const JPEG_QUALITIES = [0.8, 0.6, 0.3];
 
 /** The files that the picker and the manipulator leave in the cache directory. */
-export interface TemporaryFiles {
+interface TemporaryFiles {
   readBytes(uri: string): Promise<Uint8Array>;
   deleteFile(uri: string): void;
 }
