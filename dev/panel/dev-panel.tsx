@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect, useState } from "react";
 
-import { Linking, ScrollView } from "react-native";
+import { Linking, Platform, ScrollView } from "react-native";
 
 import { StyleSheet } from "react-native-unistyles";
 
@@ -8,6 +8,7 @@ import { showToast } from "@/components/feedback/overlays";
 import { AppText } from "@/components/ui/app-text";
 import { IconButton } from "@/components/ui/icon-button";
 import { ListRow } from "@/components/ui/list-row";
+import { Pill } from "@/components/ui/pills";
 import { Section } from "@/components/ui/section";
 import { Column, Row } from "@/components/ui/stack";
 import { useSession } from "@/data/hooks/use-account";
@@ -17,12 +18,19 @@ import { logError } from "@/lib/log-error";
 import { useServices } from "@/services/services-context";
 
 import { APP_ENDPOINTS } from "../app-endpoints";
+import { setBrowserPermissions } from "../browser/notifications/system-state";
 import { fetchEmulatorEmails } from "../emulator-emails";
 import { TEST_LOGINS, type TestLogin } from "../test-logins";
 
 const POLL_INTERVAL_MS = 2_000;
 const MAXIMUM_ROW_COUNT = 8;
 const RESET_PASSWORD = TEST_LOGINS.owner.password;
+const PERMISSION_PRESETS = {
+  Granted: { status: "granted", allowsExactAlarms: true },
+  "Not asked": { status: "undetermined" },
+  Denied: { status: "denied" },
+  "No exact alarms": { status: "granted", allowsExactAlarms: false },
+} as const;
 
 function usePolledList<Value>(loadValues: () => Promise<readonly Value[]>): readonly Value[] {
   const [values, setValues] = useState<readonly Value[]>([]);
@@ -106,6 +114,19 @@ export function DevPanel({ onClose }: { onClose?: () => void }): ReactElement {
               />
             ))}
         </Section>
+        {Platform.OS === "web" && (
+          <Section title="Set the notification permission">
+            <Row isWrapping>
+              {Object.entries(PERMISSION_PRESETS).map(([label, permissions]) => (
+                <Pill
+                  key={label}
+                  label={label}
+                  onPress={() => setBrowserPermissions(permissions)}
+                />
+              ))}
+            </Row>
+          </Section>
+        )}
       </Column>
     </ScrollView>
   );

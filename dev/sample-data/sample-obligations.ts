@@ -49,7 +49,7 @@ export function listSampleObligations(today: CalendarDate): SampleObligation[] {
         category: "utility",
         type: "recurring",
         startBalance: 48_000,
-        ...buildSchedule(-2),
+        ...buildSchedule(-2, 5),
       },
     },
     {
