@@ -131,10 +131,11 @@ service cloud.firestore {
 
     match /obligations/{obligationId} {
       function isStatement(value) {
-        return value.keys().hasOnly(['issuedOn', 'dueDate', 'minimumDue'])
+        return value.keys().hasOnly(['issuedOn', 'dueDate', 'minimumDue', 'netAmount'])
           && isDate(value.issuedOn)
           && isDate(value.dueDate)
-          && isInteger(value.minimumDue, 0, 99999999999);
+          && isInteger(value.minimumDue, 0, 99999999999)
+          && isInteger(value.get('netAmount', 0), -9007199254740991, 9007199254740991);
       }
 
       function hasValidDescription(data) {
