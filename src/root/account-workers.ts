@@ -2,6 +2,7 @@ import type { AccountWorkerFactory } from "@/data/session/account";
 import { startTodayWorker } from "@/data/session/today-worker";
 import { startBackupWorker } from "@/features/backup/lib/backup-worker";
 import { startReferralWorker } from "@/features/earn/lib/referral-worker";
+import { startStatementWorker } from "@/features/payments/lib/statement-worker";
 import { startPinLockWorker } from "@/features/pin-lock/lib/pin-lock-worker";
 import { startPurchaseWorker } from "@/features/premium/lib/purchase-worker";
 import { startReceiptWorker } from "@/features/receipts/lib/receipt-worker";
@@ -16,6 +17,7 @@ import { startPreferencesWorker } from "./preferences-worker";
 export const ACCOUNT_WORKERS: readonly AccountWorkerFactory[] = [
   startPreferencesWorker,
   startTodayWorker,
+  startStatementWorker,
   startReminderWorker,
   startPushWorker,
   startReceiptWorker,

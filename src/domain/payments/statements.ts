@@ -8,7 +8,7 @@ import type { Payment } from "@/domain/schemas/payment";
 import { type RowChanges, type RowContext, buildRow, buildVoids } from "./row-context";
 import { getPeriodRowId } from "./row-ids";
 
-export interface StatementInput extends Statement {
+export interface StatementInput extends Omit<Statement, "netAmount"> {
   /** The bank's balance on `issuedOn`. */
   balance: Centavos;
 }
@@ -17,6 +17,10 @@ export interface StatementInput extends Statement {
 function sumNetAmount(effectiveRows: readonly Payment[]): Centavos {
   const { chargeAmount, creditAmount } = sumRows(effectiveRows);
   return chargeAmount - creditAmount;
+}
+
+function sumEarlierRows(storedRows: readonly Payment[], issuedOn: CalendarDate): Centavos {
+  return sumNetAmount(listEffectiveRows(storedRows).filter((row) => row.paidOn < issuedOn));
 }
 
 function listAdjustments({ payments }: RowContext): Payment[] {
@@ -60,10 +64,24 @@ export function buildStatement(
       (row.kind === "payment" ? row.paidOn < issuedOn : row.paidOn <= issuedOn),
   );
   const ledgerBalance = context.obligation.startBalance + sumNetAmount(precedingRows);
+  const netAmount = sumEarlierRows(context.payments, issuedOn) + balance - ledgerBalance;
   return {
     rows: replaceAdjustment(context, replacedRows, issuedOn, balance - ledgerBalance),
-    obligation: { ...context.obligation, statement },
+    obligation: { ...context.obligation, statement: { ...statement, netAmount } },
   };
+}
+
+/** Returns the rows that restore the latest statement's balance after another device's rows arrive. */
+export function buildStatementRepair(context: RowContext): Payment[] {
+  const { issuedOn, netAmount } = context.obligation.statement ?? {};
+  if (issuedOn === undefined || netAmount === undefined) return [];
+  const previousRows = listAdjustments(context).filter((row) => row.paidOn === issuedOn);
+  return replaceAdjustment(
+    context,
+    previousRows,
+    issuedOn,
+    netAmount - sumEarlierRows(context.payments, issuedOn),
+  );
 }
 
 /**
@@ -79,9 +97,8 @@ export function reconcileStatements(context: RowContext, newRows: readonly Payme
   const issueDates = new Set(adjustments.map((row) => row.paidOn));
   if (obligation.statement) issueDates.add(obligation.statement.issuedOn);
   for (const issuedOn of [...issueDates].sort()) {
-    const sumEarlierRows = (storedRows: readonly Payment[]): Centavos =>
-      sumNetAmount(listEffectiveRows(storedRows).filter((row) => row.paidOn < issuedOn));
-    const changeAmount = sumEarlierRows(payments.concat(rows)) - sumEarlierRows(payments);
+    const changeAmount =
+      sumEarlierRows(payments.concat(rows), issuedOn) - sumEarlierRows(payments, issuedOn);
     const previousRows = adjustments.filter((row) => row.paidOn === issuedOn);
     const netAmount = sumNetAmount(previousRows) - changeAmount;
     rows.push(...replaceAdjustment(context, previousRows, issuedOn, netAmount));

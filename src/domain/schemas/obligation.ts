@@ -68,6 +68,8 @@ const statementSchema = z.object({
   issuedOn: calendarDateSchema,
   dueDate: calendarDateSchema,
   minimumDue: z.int().min(0).max(LIMITS.amountCentavos),
+  /** Charges − credits of the earlier rows and the adjustment, at which they match the bank's balance. */
+  netAmount: z.int().optional(),
 });
 
 /** Fields that only Cloud Functions write. */
