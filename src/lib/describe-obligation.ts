@@ -73,7 +73,8 @@ export function describeObligation(item: ObligationItem, userId: string): string
   const direction =
     balanceType === "receivable" &&
     i18n.t(ownerId === userId ? "descriptions.receivable" : "descriptions.lent");
-  return [describeSharing(item.obligation, userId), direction, describeTerms(item)]
+  const warning = item.summary.possibleDoubles?.length && i18n.t("descriptions.possibleDouble");
+  return [warning, describeSharing(item.obligation, userId), direction, describeTerms(item)]
     .filter(Boolean)
     .join(" · ");
 }

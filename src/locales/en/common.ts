@@ -123,6 +123,7 @@ export const common = {
     installments: "{{paidCount}} of {{totalCount}} paid",
     interestRate: "{{rate}}% a month",
     minimumDue: "{{amount}} minimum",
+    possibleDouble: "Paid twice?",
     receivable: "Owed to you",
     lent: "Money lent",
     sharedWith: "Shared with {{memberCount}}",

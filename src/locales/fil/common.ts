@@ -120,6 +120,7 @@ export const common: Translation<"common"> = {
     installments: "{{paidCount}} sa {{totalCount}} bayad na",
     interestRate: "{{rate}}% kada buwan",
     minimumDue: "{{amount}} ang minimum",
+    possibleDouble: "Nadoble ang bayad?",
     receivable: "Utang sa iyo",
     lent: "Pautang",
     sharedWith: "Naka-share sa {{memberCount}}",
