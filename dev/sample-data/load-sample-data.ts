@@ -4,6 +4,7 @@ import { userProfileSchema } from "@/domain/schemas/user-profile";
 import { createDependencies } from "../../functions/src/dependencies";
 import { fakeReceiptVerifier } from "../functions/fake-receipt-verifier";
 import { TEST_LOGINS } from "../test-logins";
+import { buildSampleEarnings } from "./build-sample-earnings";
 import { buildSampleHousehold } from "./build-sample-household";
 import { writeRecords } from "./write-records";
 
@@ -17,9 +18,11 @@ export async function loadSampleData(): Promise<void> {
   const users = logins.map(({ userId, displayName }) =>
     userProfileSchema.parse({ id: userId, displayName }),
   );
+  const today = toCalendarDate(Date.now());
   await writeRecords(firestore, {
     users,
-    ...buildSampleHousehold(owner, partner, toCalendarDate(Date.now())),
+    ...buildSampleHousehold(owner, partner, today),
+    ...buildSampleEarnings(owner.userId, today),
   });
   for (const { userId, email, password } of logins)
     await auth.createUser({ uid: userId, email, password, emailVerified: true });
