@@ -1,5 +1,3 @@
-import { getDocumentAsync } from "expo-document-picker";
-
 import { type Zippable, zipSync } from "fflate";
 
 import { assertWithinLimit } from "@/domain/backup/backup-error";
@@ -7,7 +5,7 @@ import type { ArchiveGateway, BackupServices } from "@/services/backup/backup-se
 import { createPortableBackupServices } from "@/services/backup/portable-services";
 import type { FirebaseClient } from "@/services/firebase/firebase-client";
 
-import { downloadFile } from "./file-services";
+import { downloadFile, pickBrowserFile } from "./file-services";
 import { openMemoryArchive } from "./memory-archive";
 
 const archives: ArchiveGateway = {
@@ -22,7 +20,7 @@ const archives: ArchiveGateway = {
     };
   },
   async pickArchive() {
-    const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
+    const file = await pickBrowserFile();
     if (!file) return null;
     assertWithinLimit("backupUnpackedBytes", file.size);
     return openMemoryArchive(new Uint8Array(await file.arrayBuffer()));

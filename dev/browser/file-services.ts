@@ -1,4 +1,11 @@
-import type { FileServices, FileStore, SharedFile } from "@/services/files/file-services";
+import { getDocumentAsync } from "expo-document-picker";
+
+import type {
+  FileServices,
+  FileStore,
+  PickedFile,
+  SharedFile,
+} from "@/services/files/file-services";
 
 const openCache = (): Promise<Cache> => caches.open("siloy-files");
 const findResponse = async (path: string): Promise<Response | undefined> =>
@@ -34,9 +41,21 @@ export async function downloadFile({ name, mimeType, bytes }: SharedFile): Promi
   Object.assign(document.createElement("a"), { href: downloadUrl, download: name }).click();
 }
 
+export async function pickBrowserFile(): Promise<File | undefined> {
+  return (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
+}
+
+async function pickFile(maximumBytes: number): Promise<PickedFile | null> {
+  const file = await pickBrowserFile();
+  if (!file) return null;
+  const bytes = file.size > maximumBytes ? null : new Uint8Array(await file.arrayBuffer());
+  return { name: file.name, bytes };
+}
+
 export function createBrowserFileServices(): FileServices {
   return {
     files,
+    pickFile,
     shareFile: downloadFile,
     deleteSharedFile: () => URL.revokeObjectURL(downloadUrl),
   };

@@ -1,3 +1,131 @@
 import type { Translation } from "@/locales/types";
 
-export const importExport: Translation<"importExport"> = {};
+export const importExport: Translation<"importExport"> = {
+  title: "Import at export",
+  notDownloaded:
+    "Hindi pa tapos ma-download sa phone na ito ang mga utang at bayarin mo. Kumonekta sa internet at maghintay sandali.",
+  pick: {
+    label: "Import",
+    title: "Ilipat ang listahan mo",
+    message:
+      "Magdagdag ng mga utang at bayarin mula sa sarili mong spreadsheet, o mula sa Siloy, owed o Wallos.",
+    action: "Pumili ng CSV file",
+    hint: "Kailangan ng pangalan at halaga sa bawat row, English man o Filipino. Makikita mo muna ang lahat bago idagdag, at walang madodoble.",
+    refused: "Hindi ma-import ang file na ito",
+    failed: "Hindi mabuksan ng Siloy ang file. I-download muna sa phone na ito, saka subukan ulit.",
+  },
+  export: {
+    title: "I-export para sa spreadsheet",
+    debts: "I-export ang mga utang at bayarin",
+    debtsHint: "Ang sa iyo, kasama ang balanse at due date",
+    payments: "I-export ang mga bayad",
+    paymentsHint: "Lahat ng bayad at singil, ayon sa petsa",
+    backup: "Backup at restore",
+    backupHint: "Para sa buong kopya na may mga resibo, paalala at budget",
+    failed: "Hindi ma-share ang file. Tiyaking may space pa ang phone mo, saka subukan ulit.",
+  },
+  preview: {
+    title: "I-check ang import",
+    ready: "{{rowCount}} ang maidadagdag",
+    nothingNew: "Walang bagong maidadagdag",
+    needsAnswer: "Isang tanong muna",
+    payable: "{{amount}} ang babayaran mo rito",
+    receivable: "{{amount}} ang utang sa iyo",
+    reminders: "Magkakaroon ng karaniwan mong paalala ang mga may due date.",
+    confirm: "I-import ang {{rowCount}}",
+    imported: "{{rowCount}} ang naidagdag",
+    errors: "Hindi maidadagdag",
+    additions: "Idadagdag",
+    duplicates: "Nasa Siloy na",
+    line: "Linya {{line}}",
+  },
+  dateOrder: {
+    question: "Anong petsa ang {{value}}?",
+    "month-first": "{{date}} (buwan muna)",
+    "day-first": "{{date}} (araw muna)",
+  },
+  columns: {
+    title: "Mga column ({{usedCount}} sa {{totalCount}} ang gamit)",
+    unnamed: "Column {{number}}",
+    question: "Ano ang laman nito?",
+    ignored: "Hindi gagamitin",
+  },
+  fields: {
+    name: "Pangalan",
+    amount: "Halaga",
+    remaining: "Natitira",
+    paid: "Nabayaran na",
+    dueDate: "Due date",
+    payee: "Tao o kompanya",
+    category: "Kategorya",
+    type: "Uri",
+    frequency: "Gaano kadalas",
+    direction: "Sino ang may utang",
+    status: "Status",
+    notes: "Mga tala",
+    currency: "Currency",
+    dueDay: "Araw ng buwan",
+    endDate: "Huling petsa",
+    installmentCount: "Bilang ng hulog",
+    priorInstallmentCount: "Nabayarang hulog",
+    interestRate: "Tubo kada buwan (%)",
+    interestBasis: "Batayan ng tubo",
+    scheduledPayment: "Napagkasunduang hulog",
+    principal: "Natanggap o presyo",
+    firstDueDate: "Unang due date",
+    statementDate: "Petsa ng statement",
+    statementDueDate: "Due date ng statement",
+    minimumDue: "Minimum na bayad",
+    termChanges: "Mga pagbabago sa usapan",
+    template: "Template",
+    sourceId: "ID",
+    history: "History",
+  },
+  currencies: { $: "dolyar", "€": "euro", "£": "pound", "¥": "yen o yuan", "₩": "won" },
+  causes: {
+    file_too_large: "Lampas {{megabytes}} MB ang file na ito. Hatiin sa mas maliliit na file.",
+    not_utf8_csv:
+      "CSV na naka-UTF-8 ang nababasa ng Siloy, pero workbook ito o iba ang encoding. Sa Excel, piliin ang File, Save As, CSV UTF-8. Sa Google Sheets, piliin ang File, Download, CSV.",
+    no_rows:
+      "Walang row na mai-import dito. Lagyan ng pangalan at halaga ang bawat utang o bayarin.",
+    too_many_rows:
+      "Lampas ang mga row nito sa {{maximum}} utang at bayarin na kasya sa isang account.",
+    too_many_columns: "Lampas {{maximum}} ang mga column. Burahin ang mga hindi kailangan.",
+    unbalanced_quote:
+      "May kulang o maling quotation mark malapit sa “{{value}}”. Ayusin ito, o i-save ulit ang file mula sa spreadsheet.",
+    payments_file:
+      "Listahan ito ng mga bayad mula sa Siloy. I-import ang file ng mga utang at bayarin; kasama na roon ang mga ito.",
+    missing_columns:
+      "Hindi matukoy ng Siloy kung aling column ang pangalan at halaga. Piliin sa Mga column, o pamagatan ng Pangalan at Halaga.",
+    missing_value: "Wala nito sa “{{value}}”.",
+    invalid_value: "Hindi mabasa ng Siloy ang “{{value}}”. Iwan ito kung paano na-export.",
+    invalid_integer: "Ang “{{value}}” ay hindi buong numero mula {{minimum}} hanggang {{maximum}}.",
+    invalid_rate: "Ang “{{value}}” ay hindi buwanang tubo na hanggang 100%, gaya ng 2.5%.",
+    invalid_direction:
+      "Hindi malinaw sa “{{value}}” kung sino ang may utang. Isulat ang “Utang” o “Pautang”.",
+    unsupported_frequency:
+      "Hindi kayang ulitin ng Siloy ang “{{value}}”. Gamitin ang araw-araw, lingguhan, kinsenas, buwanan, kada 3 buwan o taunan.",
+    foreign_currency:
+      "Nasa {{currency}} ang “{{value}}”. Piso lang ang gamit ng Siloy, kaya i-convert muna.",
+    garbled_text:
+      "May sirang letra sa “{{value}}”. I-type ulit, saka i-save ang file bilang CSV UTF-8.",
+    text_too_long: "Lampas {{maximum}} character ang “{{value}}”.",
+    extra_cells:
+      "Mas marami ang cell ng “{{value}}” kaysa sa mga column. Lagyan ng quotation marks ang anumang may kuwit.",
+    possible_total: "Mukhang kabuuan ang “{{value}}”. Kung utang ito, palitan ang pangalan.",
+    already_paid: "Bayad na ang “{{value}}”, kaya wala nang babantayan.",
+    amount_malformed: "Hindi halaga ang “{{value}}”. Isulat sa numero, gaya ng 1,500.50.",
+    amount_not_positive: "Dapat higit sa ₱0 ang “{{value}}”.",
+    amount_too_many_decimals: "Lampas 2 decimal ang “{{value}}”. Kuwit ang gamitin sa libo.",
+    amount_too_large: "Lampas ₱999,999,999.99 ang “{{value}}”.",
+    invalid_date: "Hindi petsa ang “{{value}}”. Isulat gaya ng Enero 15, 2027.",
+    ambiguous_date: "Puwedeng buwan o araw ang una sa “{{value}}”. Piliin kung alin.",
+    missing_year: "Walang taon ang “{{value}}”. Isulat gaya ng Enero 15, 2027.",
+    date_out_of_range: "Wala sa 1990 hanggang 2100 ang “{{value}}”.",
+    total_too_large: "Sa “{{value}}”, lampas ₱999,999,999.99 ang kabuuan.",
+    total_too_small: "Sa “{{value}}”, wala pang ₱0.01 ang bawat hulog.",
+    schedule_out_of_range: "Sa “{{value}}”, lampas 2100 na ang huling hulog.",
+    end_before_first_due: "Nauna ang “{{value}}” sa due date, kaya wala nang babayaran.",
+    too_many_term_changes: "Sobrang dami ng pagbabago sa halaga o tubo ng “{{value}}”.",
+  },
+};

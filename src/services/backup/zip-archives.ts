@@ -1,11 +1,10 @@
-import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 
 import { listContents, unzip, zip } from "react-native-zip-archive";
 
 import type { ArchiveReader } from "@/domain/backup/backup-archive";
-import { resetShareDirectory } from "@/services/files/file-services";
+import { pickDocument, resetShareDirectory } from "@/services/files/file-services";
 
 import type { ArchiveGateway } from "./backup-services";
 
@@ -61,8 +60,7 @@ export const zipArchives: ArchiveGateway = {
     };
   },
   async pickArchive() {
-    // No type filter: messengers and cloud drives report zip files under various MIME types.
-    const asset = (await getDocumentAsync({ copyToCacheDirectory: true })).assets?.[0];
+    const asset = await pickDocument();
     if (!asset) return null;
     resetWorkDirectory();
     const file = new File(getWorkDirectory(), "archive.zip");

@@ -1,3 +1,4 @@
+import { type DocumentPickerAsset, getDocumentAsync } from "expo-document-picker";
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 
@@ -19,8 +20,16 @@ export interface SharedFile {
   bytes: Uint8Array;
 }
 
+export interface PickedFile {
+  name: string;
+  /** Null when the file exceeds `maximumBytes`, in which case it is not read. */
+  bytes: Uint8Array | null;
+}
+
 export interface FileServices {
   files: FileStore;
+  /** Opens the document picker, and resolves to null when the user cancels. */
+  pickFile(maximumBytes: number): Promise<PickedFile | null>;
   /** Opens the share sheet with `file`. */
   shareFile(file: SharedFile): Promise<void>;
   /** Deletes the file last shared, which is kept because the receiving app may read it late. */
@@ -71,6 +80,23 @@ async function shareFile({ name, mimeType, bytes }: SharedFile): Promise<void> {
   await shareAsync(file.uri, { mimeType });
 }
 
+/** Resolves to a cache copy of the picked document, which the caller must move or delete. */
+export async function pickDocument(): Promise<DocumentPickerAsset | undefined> {
+  // No type filter: messengers and cloud drives report zip and CSV files under various MIME types.
+  return (await getDocumentAsync({ copyToCacheDirectory: true })).assets?.[0];
+}
+
+async function pickFile(maximumBytes: number): Promise<PickedFile | null> {
+  const asset = await pickDocument();
+  if (!asset) return null;
+  const file = new File(asset.uri);
+  try {
+    return { name: asset.name, bytes: file.size > maximumBytes ? null : await file.bytes() };
+  } finally {
+    file.delete();
+  }
+}
+
 export function createFileServices(): FileServices {
-  return { files, shareFile, deleteSharedFile: resetShareDirectory };
+  return { files, pickFile, shareFile, deleteSharedFile: resetShareDirectory };
 }

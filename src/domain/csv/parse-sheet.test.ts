@@ -1,0 +1,78 @@
+import { describe, expect, it } from "vitest";
+
+import { parseCsv } from "../../../tests/support/csv";
+
+describe("parseSheet", () => {
+  it.each([
+    ["Name,Amount\nA,$9.99", { code: "foreign_currency", currency: "$" }],
+    ["Name,Amount\nA,500 AED", { code: "foreign_currency", currency: "AED" }],
+    ["Name,Amount (USD)\nA,9", { code: "foreign_currency", currency: "USD" }],
+    ["Name,Amount\n,€\nA,9", { code: "foreign_currency", currency: "€" }],
+    ["Name,Amount,Currency\nA,9,KES", { code: "foreign_currency", currency: "KES" }],
+    ["Name,Amount\nNiÃ±a,9", { code: "garbled_text", field: "name" }],
+    ["Name,Amount,Notes\nA,9,Ni\uFFFDa", { code: "garbled_text", field: "notes" }],
+    ["Name,Amount\nA,â‚±9", { code: "garbled_text", field: "amount" }],
+    ["Name;Amount\nA;3.000", { code: "amount_too_many_decimals", value: "3.000" }],
+    ["Name,Amount\nA,1.23E+06", { code: "amount_malformed" }],
+    ["Name,Amount\nA,-5", { code: "amount_not_positive" }],
+    ["Name,Amount\nA,1,500", { code: "extra_cells" }],
+    ["Name,Amount,Notes\nA,1,500.00,", { code: "extra_cells" }],
+    ["Name,Amount\n,5", { code: "missing_value", field: "name" }],
+    ["Name,Amount\nA,n/a", { code: "missing_value", field: "amount" }],
+    [`Name,Amount\n${"A".repeat(61)},5`, { code: "text_too_long", maximum: 60 }],
+    ["Name,Amount,Frequency\nA,5,Monthly", { code: "missing_value", field: "dueDate" }],
+    ["Name,Price,Payment Cycle\nA,5,Every 2 Weeks", { code: "unsupported_frequency" }],
+    ["Name,Amount,Direction\nA,5,out", { code: "invalid_direction" }],
+    ["Name,Amount,Due,Monthly rate\nA,5,15,250%", { code: "invalid_rate" }],
+    ["Name,Amount,Due,Instalments\nA,5,15,2.5", { code: "invalid_integer" }],
+    ["Name,Amount,Due,Instalments\nA,500,15,1000", { code: "schedule_out_of_range" }],
+    ["Name,Balance,Status\nA,5,Bayad na", { code: "already_paid" }],
+    ["Name,Amount,Balance\nA,5,0.00", { code: "already_paid" }],
+    ["Name,Amount\nTotal January,5", { code: "possible_total" }],
+  ])("refuses the row of %j", (text, expected) => {
+    expect(parseCsv(text)).toMatchObject({ rows: [], errors: [expected] });
+  });
+
+  it.each([
+    ["Utang,Halaga,Nabayaran\nA,1000,250", { name: "A", startBalance: 75_000 }],
+    ["Pangalan,Utang,Bayad na?\nA,1000,Hindi", { name: "A", startBalance: 100_000 }],
+    ["Name,Amount,Due\nTotal gas card,5,2027-02-01", { name: "Total gas card" }],
+    ["Name,Amount,Type\nA,5,Pautang", { balanceType: "receivable", category: "personal_loan" }],
+    ["Name,Amount,Type\nA,5,Hulugan", { type: "one_time", category: "installment" }],
+    ["Name,Amount,Due\nA,5,5th", { type: "one_time", dueDate: "2027-02-05" }],
+    ["Name,Amount,Due\nA,5,tuwing katapusan", { type: "recurring", dueDate: "2027-01-31" }],
+    ["Name,Amount,Due,Due day\nA,5,2027-02-10,31", { dueDate: "2027-02-10", dueDay: 10 }],
+    ["Name,Amount,Due,Bilang ng hulog\nA,600,15,6", { type: "installment", installmentCount: 6 }],
+    [
+      "Name,Amount,Due,Monthly rate\nA,5,15,2.5%",
+      { type: "monthly_interest", interestRatePct: 2.5 },
+    ],
+    ["Name,Amount,Due,Instalments,Instalments paid\nA,600,15,6,2", { startBalance: 40_000 }],
+    ["Name,Amount,Due,Instalments,Balance\nA,600,15,6,400", { priorInstallmentCount: 2 }],
+    ["Name,Price,State\nA,5,Disabled", { archived: true }],
+    ["Name,Amount\n'=SUM(A1),5", { name: "=SUM(A1)" }],
+  ])("reads %j", (text, fields) => {
+    expect(parseCsv(text)).toMatchObject({ rows: [{ fields }], errors: [] });
+  });
+
+  it.each([
+    ["Paid,", { date: "2027-02-15", amount: 100_000 }],
+    [",400", { date: "2027-01-15", amount: 40_000 }],
+    [",1200", { date: "2027-01-15", amount: 120_000 }],
+  ])("applies the status and balance %j only to a bill's first due", (cells, nextDue) => {
+    const text = `Bill,Amount,Frequency,Due,Status,Balance\nRent,1000,Monthly,2027-01-15,${cells}`;
+    expect(parseCsv(text).rows).toMatchObject([{ fields: { startBalance: 100_000 }, nextDue }]);
+  });
+
+  it("needs the date order only when no other row proves it", () => {
+    const text = "Name,Amount,Due date\nA,1,03/04/2027";
+    expect(parseCsv(text)).toMatchObject({
+      rows: [],
+      errors: [{ line: 2, code: "ambiguous_date" }],
+      ambiguousDate: "03/04/2027",
+    });
+    expect(parseCsv(text, { dateOrder: "month-first" }).rows[0].fields.dueDate).toBe("2027-03-04");
+    const { rows, ambiguousDate } = parseCsv(`${text}\nB,1,18/02/2027`);
+    expect([rows[0].fields.dueDate, ambiguousDate]).toEqual(["2027-04-03", undefined]);
+  });
+});

@@ -1,0 +1,50 @@
+import type { ReactElement } from "react";
+
+import { useMutation } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
+
+import { Bird } from "@/components/bird/bird";
+import { AppText } from "@/components/ui/app-text";
+import { Banner } from "@/components/ui/banner";
+import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { Column, Row } from "@/components/ui/stack";
+import { useAccount } from "@/data/hooks/use-account";
+import { pickSheet } from "@/features/import-export/lib/pick-sheet";
+
+export function ImportSection(): ReactElement {
+  const { t } = useTranslation("importExport");
+  const account = useAccount();
+  const { mutate, isPending, data: refusal } = useMutation({ mutationFn: pickSheet });
+  return (
+    <Column gap="md">
+      <Card variant="hero">
+        <Row gap="md">
+          <Column gap="xs" isFlexible>
+            <AppText variant="label" color="onHeroMuted">
+              {t("pick.label")}
+            </AppText>
+            <AppText variant="figure" color="onHero">
+              {t("pick.title")}
+            </AppText>
+            <AppText variant="footnote" color="onHeroMuted">
+              {t("pick.message")}
+            </AppText>
+          </Column>
+          <Bird pose="welcome" size={72} />
+        </Row>
+        <Button
+          variant="mango"
+          icon="document-text-outline"
+          label={t("pick.action")}
+          isBusy={isPending}
+          onPress={() => mutate(account)}
+        />
+      </Card>
+      {!!refusal && <Banner tone="danger" title={t("pick.refused")} message={refusal} />}
+      <AppText variant="footnote" color="muted">
+        {t("pick.hint")}
+      </AppText>
+    </Column>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactElement } from "react";
+
+import { useTranslation } from "react-i18next";
+
+import { Screen } from "@/components/layout/screen";
+import { LoadingState } from "@/components/layout/screen-states";
+import { Banner } from "@/components/ui/banner";
+import { useAccount, useAccountState, useIsDownloading } from "@/data/hooks/use-account";
+import { ExportSection } from "@/features/import-export/components/export-section";
+import { ImportSection } from "@/features/import-export/components/import-section";
+
+export function ImportExportScreen(): ReactElement {
+  const { t } = useTranslation("importExport");
+  const { openedBy } = useAccount();
+  const isDownloading = useIsDownloading();
+  // On part of an account, an export would omit records and an import would miss duplicates.
+  const isAccountComplete = useAccountState(
+    (state) => (state.hasCompletedPull || openedBy === "sign_up") && !state.isRecovering,
+  );
+  return (
+    <Screen title={t("title")}>
+      {isAccountComplete ? (
+        <>
+          <ImportSection />
+          <ExportSection />
+        </>
+      ) : isDownloading ? (
+        <LoadingState />
+      ) : (
+        <Banner icon="cloud-offline-outline" message={t("notDownloaded")} />
+      )}
+    </Screen>
+  );
+}
