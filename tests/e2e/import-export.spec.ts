@@ -10,6 +10,7 @@ import {
   openImportExport,
 } from "./support/import-export";
 import { answerDialog } from "./support/payments";
+import { setNotificationPermissions } from "./support/reminders";
 import { waitUntilSynced } from "./support/settings";
 
 const HOME_MADE_SHEET = `Mga utang;;
@@ -36,6 +37,7 @@ test("imports a home-made sheet once, although two devices import it", async ({
   const offlinePage = await openDevice();
   for (const device of [page, offlinePage]) {
     await signIn(device, user);
+    await setNotificationPermissions(device, { status: "undetermined" });
     await waitUntilSynced(device);
     await openImportExport(device);
   }
@@ -97,7 +99,6 @@ test("exports files that add nothing to their account and the same balance to an
   await openImportExport(otherPage);
   await chooseCsvFile(otherPage, exportedText);
   await confirmImport(otherPage, 1);
-  await answerDialog(otherPage, "Not now");
   await expect(getByTestId(otherPage, "obligation-row")).toHaveText([
     /[^']=SUM\(A1\)₱9,500.*Feb 15/,
   ]);

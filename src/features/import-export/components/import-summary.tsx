@@ -17,11 +17,19 @@ interface ImportSummaryProps {
   preview: ImportPreview;
 }
 
+function getPreviewStatus(
+  preview: ImportPreview,
+): "needsAnswer" | "overLimit" | "ready" | "nothingNew" {
+  const { additions, ambiguousDate, dateOrder, mapping, limitError } = preview;
+  if (!hasRequiredColumns(mapping) || (ambiguousDate && !dateOrder)) return "needsAnswer";
+  if (limitError) return "overLimit";
+  return additions.length > 0 ? "ready" : "nothingNew";
+}
+
 export function ImportSummary({ fileName, preview }: ImportSummaryProps): ReactElement {
   const { t } = useTranslation("importExport");
-  const { additions, ambiguousDate, dateOrder, mapping, limitError } = preview;
-  const needsAnswer = !hasRequiredColumns(mapping) || (!!ambiguousDate && !dateOrder);
-  const status = needsAnswer ? "needsAnswer" : additions.length > 0 ? "ready" : "nothingNew";
+  const { additions } = preview;
+  const status = getPreviewStatus(preview);
   const rowCount = formatCount(additions.length);
   const details = BALANCE_TYPES.flatMap((balanceType): string[] => {
     const amount = additions.reduce(
@@ -57,7 +65,6 @@ export function ImportSummary({ fileName, preview }: ImportSummaryProps): ReactE
         <Button
           variant="mango"
           label={t("preview.confirm", { rowCount })}
-          disabled={limitError !== undefined}
           isBusy={preview.isImporting}
           onPress={preview.confirmImport}
         />
