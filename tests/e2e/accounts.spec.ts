@@ -34,7 +34,7 @@ async function expectRejection(page, credentials, submitLabel, expectedMessage) 
 
 test("sign-up reports errors inline, creates the account and stays signed in", async ({ page }) => {
   const credentials = generateCredentials();
-  await page.goto("/");
+  await page.goto("/sign-in");
   await getButton(page, "Create an account").click();
   await getField(page, "Your name").fill("Liza");
   for (const [fields, expectedMessage] of [
@@ -57,7 +57,7 @@ test("sign-in keeps the text after an error, and the emailed link resets the pas
 }) => {
   const user = await createUser();
   const newCredentials = { email: user.email, password: "bagong-password" };
-  await page.goto("/settings");
+  await page.goto("/sign-in");
   await expectRejection(page, newCredentials, "Sign in", "That email and password don't match.");
   await context.setOffline(true);
   await expectRejection(page, user, "Sign in", "Can't reach Siloy.");

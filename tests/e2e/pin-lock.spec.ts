@@ -1,5 +1,5 @@
-import { createUser, listDocuments, seedRecords } from "../support/emulator-admin";
-import { buildObligation } from "../support/records";
+import { adminFirestore, createUser, listDocuments, seedRecords } from "../support/emulator-admin";
+import { buildObligation, buildReminder } from "../support/records";
 import {
   expect,
   getButton,
@@ -11,7 +11,8 @@ import {
   test,
 } from "./support/app";
 import { enterPin, getLockScreen, setPin, setVisibility, suspendApp } from "./support/pin-lock";
-import { changeName } from "./support/settings";
+import { expectNotifications, getTray } from "./support/reminders";
+import { recordUnsyncedPayment, waitUntilSynced } from "./support/settings";
 
 const PIN = "2580";
 const WRONG_PIN = "1111";
@@ -113,17 +114,29 @@ test("locks after 60 s in the background, and keeps a half-typed form, a dialog 
   await expect(page.getByRole("radio", { name: "Filipino" })).toBeInViewport();
 });
 
-test("a deep link opens only after the PIN, and an unreadable PIN record opens nothing", async ({
+test("a deep link and a notification open only after the PIN, and an unreadable PIN record opens nothing", async ({
   page,
 }) => {
-  const { user } = await signInAndSetPin(page);
+  const { user, obligation } = await signInAndSetPin(page);
+  await seedRecords({ reminders: [buildReminder(obligation)] });
   await page.goto("/sign-in");
   await expectLocked(page);
   await page.goto("/debts");
   await expectLocked(page);
+  // A list whose concealed rows measured 0 high would mount all of them.
+  const concealedName = page.getByText("Utang kay Ate", { exact: true }).last();
+  expect(await concealedName.evaluate((element) => element.offsetHeight)).toBeGreaterThan(0);
   await enterPin(page, PIN);
   await expect(page.getByRole("heading", { name: "Debts & bills" })).toBeVisible();
   await expect(getText(page, "Utang kay Ate")).toBeInViewport();
+
+  await expectNotifications(page, "pending").not.toEqual([]);
+  await suspendApp(page, 24 * 3_600_000);
+  await getButton(getTray(page), "Record payment").click();
+  await expect(page).toHaveURL(/record-payment/);
+  await expectLocked(page);
+  await enterPin(page, PIN);
+  await expect(getField(page, "Amount")).toHaveValue("10,000");
 
   await page.evaluate(
     (key) => localStorage.removeItem(key),
@@ -177,24 +190,26 @@ test("changing the PIN, enabling biometrics and removing the PIN each need the c
 
 test("Forgot PIN signs out, and the next sign-in clears the PIN and uploads unsynced changes", async ({
   page,
-  context,
 }) => {
-  const { user } = await signInAndSetPin(page);
-  const getRemoteName = async () =>
-    (await listDocuments("users", "id", user.userId))[0].displayName;
-  await getButton(page, "Back").click();
-  await context.setOffline(true);
-  await changeName(page, "Maria Clara");
+  const { user, obligation } = await signInAndSetPin(page);
+  const listRemoteRows = (collection) => listDocuments(collection, "obligationId", obligation.id);
+  await page.goto(`/debt/${obligation.id}`);
+  await enterPin(page, PIN);
+  await recordUnsyncedPayment(page);
   await suspendApp(page, 60_000);
   await getButton(page, "Forgot PIN").click();
   await getButton(page, "Sign out").click();
   await expect(getText(page, "Welcome to Siloy")).toBeVisible();
-  expect(await getRemoteName()).toBe("Maria");
+  expect(await listRemoteRows("payments")).toEqual([]);
 
-  await context.setOffline(false);
+  await page.context().setOffline(false);
   await signIn(page, user);
   await expect(page.getByText("Signing in cleared your PIN")).toBeVisible();
-  await expect.poll(getRemoteName).toBe("Maria Clara");
-  await page.reload();
-  await expect(getByTestId(page, "total-owed")).toHaveText("₱10,000");
+  await waitUntilSynced(page);
+  expect(await listRemoteRows("payments")).toMatchObject([{ amount: 150_000 }]);
+  const [receipt] = await listRemoteRows("receipts");
+  const chunk = await adminFirestore.doc(`receipts/${receipt.id}/chunks/0`).get();
+  expect(chunk.get("data")).toHaveLength(receipt.sizeBytes);
+  await page.goto("/");
+  await expect(getByTestId(page, "total-owed")).toHaveText("₱8,500");
 });

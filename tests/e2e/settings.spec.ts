@@ -1,17 +1,15 @@
 import { adminAuth, createUser, listDocuments, seedRecords } from "../support/emulator-admin";
 import { buildObligation, buildReminder } from "../support/records";
+import { expect, getButton, getField, getText, openTab, signIn, test } from "./support/app";
+import { enterPin, setPin } from "./support/pin-lock";
+import { expectNotifications } from "./support/reminders";
 import {
-  expect,
-  getButton,
-  getByTestId,
-  getField,
-  getText,
-  openTab,
-  signIn,
-  test,
-} from "./support/app";
-import { setPin } from "./support/pin-lock";
-import { changeName, findStoredEntries, openSetting, waitUntilSynced } from "./support/settings";
+  changeName,
+  findStoredEntries,
+  openSetting,
+  recordUnsyncedPayment,
+  waitUntilSynced,
+} from "./support/settings";
 
 const getRadio = (page, name) => page.getByRole("radio", { name, exact: true });
 
@@ -25,10 +23,8 @@ async function recordTabHaptics(page) {
   return page.evaluate(() => window.recordedHaptics);
 }
 
-/** Leaves an unsynced change on the device, then closes the app. */
-async function closeWithUnsyncedName(page, name) {
-  await page.context().setOffline(true);
-  await changeName(page, name);
+/** Closes the app of an offline device before it can sync. */
+async function closeAppAndReconnect(page) {
   await page.goto("about:blank");
   await page.context().setOffline(false);
 }
@@ -85,7 +81,9 @@ test("a password change pauses another device's sync and erases nothing there", 
   const secondDevice = await openDevice();
   await Promise.all([signIn(page, user), signIn(secondDevice, user)]);
   await waitUntilSynced(secondDevice);
-  await closeWithUnsyncedName(secondDevice, "Maria Clara");
+  await secondDevice.context().setOffline(true);
+  await changeName(secondDevice, "Maria Clara");
+  await closeAppAndReconnect(secondDevice);
   // Firebase revokes the tokens issued in an earlier second than the password change.
   const closingSecond = Math.ceil(Date.now() / 1000);
 
@@ -122,13 +120,15 @@ test("deleting the account erases it from an open device and from a closed, lock
   await Promise.all(
     devices.map(async (device) => {
       await signIn(device, user);
-      await expect(getByTestId(device, "total-owed")).toHaveText("₱10,000");
+      await expectNotifications(device, "pending").not.toEqual([]);
     }),
   );
   const closedDevice = devices[2];
   await setPin(closedDevice, "2580");
-  await getButton(closedDevice, "Back").click();
-  await closeWithUnsyncedName(closedDevice, "Maria Clara");
+  await closedDevice.goto(`/debt/${obligation.id}`);
+  await enterPin(closedDevice, "2580");
+  await recordUnsyncedPayment(closedDevice);
+  await closeAppAndReconnect(closedDevice);
 
   await openSetting(page, "Delete account");
   const submitPassword = async (password) => {

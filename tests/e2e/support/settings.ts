@@ -1,4 +1,6 @@
 import { expect, getButton, getField, getText, openTab } from "./app";
+import { getHistoryRows, submitForm } from "./payments";
+import { createPhoto, pickFile } from "./receipts";
 
 /** Opens the Settings row whose accessible name is `name`, a string or a pattern. */
 export async function openSetting(page, name) {
@@ -24,6 +26,16 @@ export async function changeName(page, name) {
   await getField(page, "Your name").fill(name);
   await getButton(page, "Save").click();
   await expect(getText(page, name)).toBeVisible();
+}
+
+/** From the detail screen. Takes the device offline and records ₱1,500 with a receipt. */
+export async function recordUnsyncedPayment(page) {
+  await page.context().setOffline(true);
+  await getButton(page, "Record payment").click();
+  await pickFile(page, await createPhoto(page, 300, 400));
+  await expect(getText(page, "Receipt attached")).toBeVisible();
+  await submitForm(page, { Amount: "1,500" });
+  await expect(getHistoryRows(page)).toHaveCount(1);
 }
 
 /** Returns the storage entries and the file paths of the device that contain one of `texts`. */
