@@ -1,19 +1,15 @@
-import Papa from "papaparse";
 import type { z } from "zod";
 
+import { formatCsv, formatPesos } from "@/domain/csv/write-csv";
 import { type AdminListRequest, auditEventSchema } from "@/domain/earnings/admin-callables";
 import { toPhilippineDateTime } from "@/domain/earnings/program";
 import { commissionSchema, payoutSchema, referralSchema } from "@/domain/earnings/records";
-import type { Centavos } from "@/domain/money";
 
 /** The header and then one row of cells per record. */
 type Table = string[][];
 
-/** A formula's first character, or only digits, of which a spreadsheet drops zeros and precision. */
-const SPREADSHEET_UNSAFE_PATTERN = /^[=+\-@\t\r]|^\d+$/;
 const DELETED_OWNER = "(deleted)";
 
-const formatPesos = (amount: Centavos): string => (amount / 100).toFixed(2);
 const formatInstant = (instant: number): string => toPhilippineDateTime(instant).replace("T", " ");
 
 function defineTable<Value>(
@@ -93,7 +89,5 @@ export function formatRecords(
   isCsv: boolean,
 ): string {
   const table = TABLE_BUILDERS[collection](records);
-  return isCsv
-    ? Papa.unparse(table, { escapeFormulae: SPREADSHEET_UNSAFE_PATTERN, newline: "\n" })
-    : alignColumns(table);
+  return isCsv ? formatCsv(table, "\n") : alignColumns(table);
 }
