@@ -7,6 +7,7 @@ import { buildDefaultReminder } from "@/domain/reminders/default-reminder";
  */
 export function addMemberReminders(store: AccountStore): Promise<void> {
   return store.commitChanges(({ userId, shares, itemsById, reminders, profile }) => ({
+    hasDerivedIds: true,
     reminders: shares.flatMap(({ id: shareId, obligationId, memberId, status }) => {
       const id = `share-${shareId}`;
       const item = memberId === userId && status === "accepted" && itemsById.get(obligationId);

@@ -1,6 +1,6 @@
 import type { KeyValueStorage } from "@/services/key-value-storage";
 
-import { STORAGE_FORMAT_VERSION } from "./storage-format";
+import { type Manifest, STORAGE_FORMAT_VERSION } from "./storage-format";
 
 export const STORAGE_KEY_PREFIX = `siloy/v${STORAGE_FORMAT_VERSION}/`;
 export const MANIFEST_KEY = "manifest";
@@ -51,6 +51,21 @@ export function listPartKeys(
   const partKeys: string[] = [];
   while (keys.has(prefix + partKeys.length)) partKeys.push(prefix + partKeys.length);
   return partKeys;
+}
+
+/** Returns the keys that `manifest` and the journal need. `shards` restricts the former. */
+export function listReferencedKeys(
+  keys: ReadonlySet<string>,
+  { generations, journalSequence, quarantinedKeys }: Manifest,
+  shards?: readonly string[],
+): string[] {
+  const shardKeys = Object.entries(generations).flatMap(([shard, generation]) =>
+    !shards || shards.includes(shard) ? listPartKeys(keys, shard, generation) : [],
+  );
+  const journalKeys = listJournalSequences([...keys])
+    .filter((sequence) => sequence > journalSequence)
+    .map(getJournalKey);
+  return [MANIFEST_KEY, ...quarantinedKeys, ...shardKeys, ...journalKeys];
 }
 
 /** Returns the highest generation of each shard among `keys`, committed or not. */

@@ -8,6 +8,7 @@ import {
   getShardPrefix,
   listJournalSequences,
   listPartKeys,
+  listReferencedKeys,
 } from "./account-storage";
 import {
   MAXIMUM_VALUE_LENGTH,
@@ -156,24 +157,37 @@ export class ShardStore {
     // Without a manifest, `open` would adopt the shards of an interrupted first checkpoint.
     if (!this.keys.has(MANIFEST_KEY))
       await this.writeValue(MANIFEST_KEY, serializeManifest(this.manifest));
-    const generations = await this.writeShards(nextContents);
-    const manifest: Manifest = {
-      journalSequence: this.lastSequence,
-      generations: isReplacement ? generations : { ...this.manifest.generations, ...generations },
-      damagedShards: isReplacement
-        ? []
-        : [...this.damagedShards].filter((shard) => !recoveredShards.includes(shard)),
-      quarantinedKeys: isReplacement ? [] : [...this.quarantinedKeys],
-    };
-    await this.writeValue(MANIFEST_KEY, serializeManifest(manifest));
+    try {
+      const generations = await this.writeShards(nextContents);
+      const manifest: Manifest = {
+        journalSequence: this.lastSequence,
+        generations: isReplacement ? generations : { ...this.manifest.generations, ...generations },
+        damagedShards: isReplacement
+          ? []
+          : [...this.damagedShards].filter((shard) => !recoveredShards.includes(shard)),
+        quarantinedKeys: isReplacement ? [] : [...this.quarantinedKeys],
+      };
+      await this.writeValue(MANIFEST_KEY, serializeManifest(manifest));
 
-    this.manifest = manifest;
-    recoveredShards.forEach((shard) => this.damagedShards.delete(shard));
-    nextContents.forEach((content, shard) => {
-      this.contents.set(shard, content);
-      this.dirtyShards.delete(shard);
-    });
-    await this.collectGarbage();
+      this.manifest = manifest;
+      recoveredShards.forEach((shard) => this.damagedShards.delete(shard));
+      nextContents.forEach((content, shard) => {
+        this.contents.set(shard, content);
+        this.dirtyShards.delete(shard);
+      });
+    } finally {
+      // After a failure this frees the new generation, which would take a full disk's last space.
+      await this.removeUnreferencedValues();
+    }
+  }
+
+  /** Frees space without a write. A later `open` reports the removed shards as damaged. */
+  removeShardsExcept(retainedShards: readonly string[]): Promise<void> {
+    return this.removeUnreferencedValues(retainedShards);
+  }
+
+  removeAllValues(): Promise<void> {
+    return this.removeValues([...this.keys]);
   }
 
   private async replayJournal(sequences: readonly number[]): Promise<void> {
@@ -226,32 +240,21 @@ export class ShardStore {
         ...Object.values(this.manifest.generations),
       ) + 1;
     const generations: Record<string, number> = {};
-    const writtenKeys: string[] = [];
-    try {
-      for (const [shard, content] of contents) {
-        generations[shard] = generation;
-        for (const [index, part] of splitIntoParts(
-          JSON.stringify([...content.values()]),
-        ).entries()) {
-          const key = getShardPrefix(shard, generation) + index;
-          await this.writeValue(key, part);
-          writtenKeys.push(key);
-        }
-      }
-    } catch (error) {
-      await this.removeValues(writtenKeys);
-      throw error;
+    for (const [shard, content] of contents) {
+      generations[shard] = generation;
+      const parts = splitIntoParts(JSON.stringify([...content.values()]));
+      for (const [index, part] of parts.entries())
+        await this.writeValue(getShardPrefix(shard, generation) + index, part);
     }
     return generations;
   }
 
-  private async collectGarbage(): Promise<void> {
-    const { generations, quarantinedKeys } = this.manifest;
-    const shardKeys = Object.entries(generations).flatMap(([shard, generation]) =>
-      listPartKeys(this.keys, shard, generation),
+  /** A failure only defers the removal to the next checkpoint. */
+  private async removeUnreferencedValues(retainedShards?: readonly string[]): Promise<void> {
+    const liveKeys = new Set(listReferencedKeys(this.keys, this.manifest, retainedShards));
+    await this.removeValues([...this.keys].filter((key) => !liveKeys.has(key))).catch((error) =>
+      logError("Removing unreferenced storage keys", error),
     );
-    const liveKeys = new Set([MANIFEST_KEY, ...quarantinedKeys, ...shardKeys]);
-    await this.removeValues([...this.keys].filter((key) => !liveKeys.has(key)));
   }
 
   private async writeValue(key: string, value: string): Promise<void> {
@@ -259,13 +262,8 @@ export class ShardStore {
     this.keys.add(key);
   }
 
-  /** Removes unreferenced values. A failure only defers that to the next checkpoint. */
   private async removeValues(keys: readonly string[]): Promise<void> {
-    try {
-      await this.storage.multiRemove(keys);
-      keys.forEach((key) => this.keys.delete(key));
-    } catch (error) {
-      logError("Removing unreferenced storage keys", error);
-    }
+    await this.storage.multiRemove(keys);
+    keys.forEach((key) => this.keys.delete(key));
   }
 }

@@ -94,10 +94,18 @@ export class Session<AvailableServices extends CoreServices = Services> {
   ): Promise<void> {
     if (this.state.getState().account) return;
     const { services } = this;
+    // Completes a sign-out that could not write to a full disk.
+    if (openedBy === "sign_in") await (await AccountStore.open(userId, services)).close("unsynced");
     const store = await AccountStore.open(userId, services);
-    if (buildInitialChanges) await store.commitChanges(buildInitialChanges);
-    if (openedBy !== "launch")
-      await services.storage.setItem(SESSION_KEY, JSON.stringify({ userId, email }));
+    try {
+      if (buildInitialChanges) await store.commitChanges(buildInitialChanges);
+      if (openedBy !== "launch")
+        await services.storage.setItem(SESSION_KEY, JSON.stringify({ userId, email }));
+    } catch (error) {
+      // A pending checkpoint of this store would overwrite the commits of the next attempt's.
+      await store.close();
+      throw error;
+    }
 
     const sync = new SyncEngine(store, services);
     const signOut = (retention: SignOutRetention = "unsynced"): Promise<void> =>

@@ -1,7 +1,7 @@
 import { type StoreApi, createStore } from "zustand/vanilla";
 
 import { scopeStorage } from "@/data/persistence/account-storage";
-import { COMMIT_LOG, ShardStore } from "@/data/persistence/shard-store";
+import { ShardStore } from "@/data/persistence/shard-store";
 import { toCalendarDate } from "@/domain/calendar-date";
 import { createSerialQueue } from "@/lib/async/serial-queue";
 import { logError } from "@/lib/log-error";
@@ -10,7 +10,8 @@ import type { CoreServices } from "@/services/core-services";
 import type { AccountState, ChangeSet, History } from "./account-state";
 import { deriveItems, deriveTableState } from "./derive-state";
 import { LocalDatabase } from "./local-database";
-import { listRetainedMutations, stageOutboxRebuild } from "./recovery";
+import { stageLocalRepair } from "./recovery";
+import { discardSyncedData } from "./retention";
 import { stageChanges } from "./stage-changes";
 import { refreshSummaries, stageSummaries } from "./summaries";
 import { EAGER_TABLES } from "./tables";
@@ -56,7 +57,7 @@ export class AccountStore {
     await store.refreshToday();
     if (shards.damagedShards.size > 0)
       await store
-        .repairLocalDamage()
+        .commitBatch((batch) => stageLocalRepair(batch, services.getCurrentTime()))
         .catch((error) => logError("Repairing the local store", error));
     return store;
   }
@@ -147,12 +148,9 @@ export class AccountStore {
     return this.enqueue(async () => {
       this.isClosed = true;
       clearTimeout(this.checkpointTimer);
-      if (retention === "all") return;
-      const mutations = retention === "unsynced" ? listRetainedMutations(this.database) : [];
-      await this.database.shards.writeCheckpoint(mutations, { isReplacement: true });
-      if (mutations.length > 0) return;
-      const storage = scopeStorage(this.services.storage, this.database.userId);
-      await storage.multiRemove(await storage.getAllKeys());
+      if (retention === "none") await this.database.shards.removeAllValues();
+      if (retention === "unsynced")
+        await discardSyncedData(this.database, this.services.getCurrentTime());
     });
   }
 
@@ -163,24 +161,6 @@ export class AccountStore {
     this.state.setState({
       today,
       ...deriveItems(this.database, [...this.database.getTable("obligations").keys()]),
-    });
-  }
-
-  private repairLocalDamage(): Promise<void> {
-    return this.commitBatch(async (batch) => {
-      const { damagedShards } = this.database.shards;
-      if (damagedShards.has("outbox")) await stageOutboxRebuild(batch);
-      if (!damagedShards.has(COMMIT_LOG)) return;
-      // A lost commit may have been unsynced, and later summaries may include its rows.
-      this.database
-        .getTable("obligations")
-        .forEach(({ id }) => batch.affectedObligationIds.add(id));
-      batch.putRecord("inbox", {
-        id: "storage-damaged",
-        kind: "storage_damaged",
-        createdAt: this.services.getCurrentTime(),
-        isRead: false,
-      });
     });
   }
 

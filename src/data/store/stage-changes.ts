@@ -4,6 +4,7 @@ import type { Draft } from "@/domain/schemas/fields";
 import type { CoreServices } from "@/services/core-services";
 
 import type { AccountState, ChangeSet } from "./account-state";
+import { enqueueUpload } from "./outbox";
 import { copyServerFields } from "./revisions";
 import {
   COLLECTION_SCHEMAS,
@@ -12,9 +13,7 @@ import {
   MUTABLE_COLLECTIONS,
   type MutableCollection,
   type MutableRecord,
-  type WritableCollection,
-  type WritableRecord,
-  getRecordPath,
+  type OutboxEntry,
 } from "./tables";
 import type { WriteBatch } from "./write-batch";
 
@@ -22,19 +21,8 @@ interface CommitStamp {
   currentTime: number;
   revisionId: string;
   isRestore: boolean;
-}
-
-/** Adds `record` to the outbox, replacing an earlier unsynced revision of it. */
-export function enqueueUpload(
-  batch: WriteBatch,
-  collection: WritableCollection,
-  record: WritableRecord,
-): void {
-  const subject = "obligationId" in record ? batch.getObligation(record.obligationId) : record;
-  const subjectName = subject && "name" in subject ? subject.name : undefined;
-  const id = getRecordPath(collection, record.id);
-  const pulledRecord = batch.database.getTable("outbox").get(id)?.pulledRecord;
-  batch.putRecord("outbox", { id, collection, record, subjectName, pulledRecord });
+  /** The outbox origin of the records that the commit creates. */
+  origin: OutboxEntry["origin"];
 }
 
 function stageEdit(
@@ -54,7 +42,7 @@ function stageEdit(
     copyServerFields(collection, revision, previous),
   );
   batch.putRecord(collection, record);
-  enqueueUpload(batch, collection, record);
+  enqueueUpload(batch, collection, record, previous ? { previous } : stamp);
 }
 
 /** Stages the records of `collection` that are not stored yet, and returns their count. */
@@ -62,6 +50,7 @@ async function stageAppends(
   batch: WriteBatch,
   collection: HistoryCollection,
   changes: ChangeSet,
+  stamp: CommitStamp,
 ): Promise<number> {
   const drafts = changes[collection];
   if (!drafts) return 0;
@@ -78,7 +67,7 @@ async function stageAppends(
   newDrafts.forEach((draft) => {
     const record = changes.isRestore ? draft : COLLECTION_SCHEMAS[collection].parse(draft);
     batch.putRecord(collection, record);
-    enqueueUpload(batch, collection, record);
+    enqueueUpload(batch, collection, record, stamp);
   });
   return newDrafts.length;
 }
@@ -118,15 +107,16 @@ export async function stageChanges(
   changes: ChangeSet,
   services: Pick<CoreServices, "createId" | "getCurrentTime">,
 ): Promise<void> {
-  const stamp = {
+  const stamp: CommitStamp = {
     currentTime: services.getCurrentTime(),
     revisionId: services.createId(),
     isRestore: changes.isRestore === true,
+    origin: changes.hasDerivedIds ? "derived" : undefined,
   };
   for (const collection of MUTABLE_COLLECTIONS)
     changes[collection]?.forEach((draft) => stageEdit(batch, collection, draft, stamp));
-  assertWithinLimits(state, changes, await stageAppends(batch, "payments", changes));
-  await stageAppends(batch, "receipts", changes);
+  assertWithinLimits(state, changes, await stageAppends(batch, "payments", changes, stamp));
+  await stageAppends(batch, "receipts", changes, stamp);
   for (const table of DEVICE_TABLES) {
     changes[table]?.forEach((record) => batch.putRecord(table, record));
     changes.removedIds?.[table]?.forEach((id) => batch.removeRecord(table, { id }));

@@ -59,6 +59,13 @@ export interface OutboxEntry {
   subjectName?: string;
   /** The latest other revision that was pulled meanwhile; no listener delivers it a second time. */
   pulledRecord?: MutableRecord;
+  /** For the profile: the preferences that were changed. The server keeps its values of the others. */
+  editedFields?: string[];
+  /**
+   * Set when the entry may not be an edit of the user's, so that losing a conflict leaves no notice.
+   * `derived`: a new record that yields to any remote version. `rebuilt`: enqueued after damage.
+   */
+  origin?: "derived" | "rebuilt";
 }
 
 export interface TableRecords extends CollectionRecords {

@@ -43,10 +43,8 @@ export class PullSession {
   private readonly waitingQueryIds = new Set<string>();
   /** Queries whose cursor advances with the next commit. */
   private readonly uncommittedQueryIds = new Set<string>();
-  /** Queries of revoked obligations: their stored cursor may be awaiting removal. */
-  private readonly revokedQueryIds = new Set<string>();
   private readonly bufferedRecords = new Map<string, PulledRecord>();
-  private sharedObligationIds: ReadonlySet<string> = new Set();
+  private sharedObligationIds: ReadonlySet<string> | undefined;
   private hasNewSharedList = false;
   private unrecoveredShards: readonly string[];
   private lastCommit = Promise.resolve();
@@ -79,12 +77,17 @@ export class PullSession {
     this.unsubscribers.clear();
   }
 
-  private subscribeFromCursor(collection: Collection, field: string, value: string): void {
+  private subscribeFromCursor(
+    collection: Collection,
+    field: string,
+    value: string,
+    isCursorUsable = true,
+  ): void {
     const queryId = getCursorId(collection, field, value);
-    const isCursorUsable = this.recoveringShards.length === 0 && !this.revokedQueryIds.has(queryId);
-    const cursor = isCursorUsable
-      ? this.store.database.getTable("cursors").get(queryId)
-      : undefined;
+    const cursor =
+      isCursorUsable && this.recoveringShards.length === 0
+        ? this.store.database.getTable("cursors").get(queryId)
+        : undefined;
     this.uncommittedQueryIds.add(queryId);
     this.subscribe({ collection, field, operator: "==", value, syncedAfter: cursor?.syncedAfter });
   }
@@ -101,7 +104,7 @@ export class PullSession {
     markWaiting();
     const unsubscribe = this.database.subscribe(query, {
       onSnapshot: (snapshot) => {
-        this.bufferDocuments(query.collection, snapshot);
+        this.bufferDocuments(queryId, query.collection, snapshot);
         inspectSnapshot?.(snapshot);
         this.waitingQueryIds.delete(queryId);
         if (this.waitingQueryIds.size === 0) this.commitBuffer().catch((error) => this.fail(error));
@@ -112,28 +115,33 @@ export class PullSession {
     this.unsubscribers.set(queryId, unsubscribe);
   }
 
-  private bufferDocuments(collection: Collection, snapshot: RemoteSnapshot): void {
+  private bufferDocuments(queryId: string, collection: Collection, snapshot: RemoteSnapshot): void {
     for (const document of snapshot.changedDocuments) {
       const { data: record, error } = COLLECTION_SCHEMAS[collection].safeParse(document);
-      if (record)
+      if (record) {
         this.bufferedRecords.set(getRecordPath(collection, record.id), { collection, record });
-      else logError(`Validating ${collection}/${document.id}`, error);
+        continue;
+      }
+      // The cursor stays before the document, so a version of the app that can read it pulls it.
+      this.uncommittedQueryIds.delete(queryId);
+      logError(`Validating ${collection}/${document.id}`, error);
     }
   }
 
   private followSharedObligations(obligationIds: ReadonlySet<string>): void {
+    // An obligation that an earlier list lacked may have its rows and cursors queued for removal.
+    const isFirstList = this.sharedObligationIds === undefined;
     for (const collection of HISTORY_COLLECTIONS) {
       for (const id of obligationIds) {
-        if (!this.sharedObligationIds.has(id))
-          this.subscribeFromCursor(collection, "obligationId", id);
+        if (!this.sharedObligationIds?.has(id))
+          this.subscribeFromCursor(collection, "obligationId", id, isFirstList);
       }
-      for (const id of this.sharedObligationIds) {
+      for (const id of this.sharedObligationIds ?? []) {
         if (obligationIds.has(id)) continue;
         const queryId = getCursorId(collection, "obligationId", id);
         this.unsubscribers.get(queryId)?.();
         for (const queryIds of [this.unsubscribers, this.waitingQueryIds, this.uncommittedQueryIds])
           queryIds.delete(queryId);
-        this.revokedQueryIds.add(queryId);
       }
     }
     this.sharedObligationIds = obligationIds;
@@ -157,7 +165,7 @@ export class PullSession {
     // Each commit builds on the previous one, so none may follow a failure.
     const commit = (this.lastCommit = this.lastCommit.then(() =>
       this.store.commitBatch(async (batch) =>
-        this.isStopped ? undefined : stagePull(batch, result),
+        this.isStopped ? undefined : stagePull(batch, result, this.store.services.getCurrentTime()),
       ),
     ));
     await commit;

@@ -1,3 +1,6 @@
+import { COMMIT_LOG } from "@/data/persistence/shard-store";
+import { rebaseEntry } from "@/data/store/outbox";
+import { stageLocalRepair, stageOutboxRebuild } from "@/data/store/recovery";
 import { copyServerFields, isNewerRevision } from "@/data/store/revisions";
 import {
   type Collection,
@@ -34,7 +37,7 @@ function mergeRevisions(
   const entry = batch.database.getTable("outbox").get(getRecordPath(collection, remote.id));
   if (entry) {
     // An unsynced edit stays until its upload decides the conflict and leaves any notice.
-    const unsynced = entry.record as MutableRecord;
+    const unsynced = rebaseEntry(entry, remote) as MutableRecord;
     if (remote.revisionId !== unsynced.revisionId)
       batch.putRecord("outbox", { ...entry, pulledRecord: remote });
     return copyServerFields(collection, unsynced, remote);
@@ -45,11 +48,15 @@ function mergeRevisions(
     : remote;
 }
 
-/** Stages `record` unless the same content is stored, so that an echo invalidates no cache. */
-export function stageIfChanged(batch: WriteBatch, { collection, record }: PulledRecord): void {
+/** Returns whether the stored version of `record` is identical to it. */
+export function isStored(batch: WriteBatch, { collection, record }: PulledRecord): boolean {
   const stored = batch.database.findStoredRecord(collection, record);
-  if (!stored || JSON.stringify(stored) !== JSON.stringify(record))
-    batch.putRecord(collection, record);
+  return stored !== undefined && JSON.stringify(stored) === JSON.stringify(record);
+}
+
+/** Stages a record unless it is stored already, so that an echo invalidates no cache. */
+export function stageIfChanged(batch: WriteBatch, pulled: PulledRecord): void {
+  if (!isStored(batch, pulled)) batch.putRecord(pulled.collection, pulled.record);
 }
 
 /** Loads the histories that the payments and receipts among `records` belong to. */
@@ -93,21 +100,54 @@ async function stageRevocations(
   }
 }
 
-/** Puts back the unsynced records that a damaged shard lost, and marks every summary as affected. */
-async function stageRecovery(batch: WriteBatch): Promise<void> {
-  const { database } = batch;
-  await database.loadHistories();
-  database.getTable("outbox").forEach(({ collection, record }) => {
-    if (!database.findStoredRecord(collection, record)) batch.putRecord(collection, record);
+/** Enqueues the stored records that a complete pull lacks, or has in an older revision. */
+function stageUnsyncedRecords(batch: WriteBatch, records: readonly PulledRecord[]): Promise<void> {
+  const remoteRecords = new Map(
+    records.map(({ collection, record }) => [getRecordPath(collection, record.id), record]),
+  );
+  return stageOutboxRebuild(batch, ({ collection, record }) => {
+    const remote = remoteRecords.get(getRecordPath(collection, record.id));
+    if (!remote) return false;
+    return !("revisionId" in record) || !isNewerRevision(record, remote as MutableRecord);
   });
-  for (const id of [...database.getTable("obligations").keys(), ...database.histories.keys()])
-    batch.affectedObligationIds.add(id);
+}
+
+/** Completes the outbox after damage, and marks the shards that the pull refills as recovered. */
+async function stageRecovery(
+  batch: WriteBatch,
+  { records, recoveredShards }: PullResult,
+  currentTime: number,
+): Promise<void> {
+  // The repair at launch fails on a full disk.
+  await stageLocalRepair(batch, currentTime);
+  batch.recoveredShards = recoveredShards;
+  if (recoveredShards.includes(COMMIT_LOG)) await stageUnsyncedRecords(batch, records);
+}
+
+/** Puts back the unsynced records that damage or the end of a share removed from their tables. */
+async function stageOutboxRecords(batch: WriteBatch): Promise<void> {
+  const entries = [...batch.database.getTable("outbox").values()];
+  await loadParentHistories(batch, entries);
+  for (const { collection, record } of entries)
+    if (!batch.database.findStoredRecord(collection, record)) batch.putRecord(collection, record);
 }
 
 /** Stages a pull's records together with its cursors. */
-export async function stagePull(batch: WriteBatch, result: PullResult): Promise<void> {
-  batch.recoveredShards = result.recoveredShards;
-  if (result.recoveredShards.length > 0) await stageRecovery(batch);
+export async function stagePull(
+  batch: WriteBatch,
+  result: PullResult,
+  currentTime: number,
+): Promise<void> {
+  const { database } = batch;
+  const isRecovery = result.recoveredShards.length > 0;
+  if (isRecovery || database.getTable("cursors").size === 0) {
+    // After damage or a sign-out, rows can be stored without their obligation.
+    await database.loadHistories();
+    for (const id of [...database.getTable("obligations").keys(), ...database.histories.keys()])
+      batch.affectedObligationIds.add(id);
+  }
+  if (isRecovery) await stageRecovery(batch, result, currentTime);
+  if (result.sharedObligationIds) await stageOutboxRecords(batch);
   await loadParentHistories(batch, result.records);
   for (const { collection, record } of result.records) {
     const mergedRecord =

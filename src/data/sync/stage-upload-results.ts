@@ -1,14 +1,15 @@
 import type { StoreServices } from "@/data/store/account-store";
+import { rebaseEntry } from "@/data/store/outbox";
 import { copyServerFields, isNewerRevision } from "@/data/store/revisions";
 import { type MutableRecord, type OutboxEntry, type WritableRecord } from "@/data/store/tables";
 import type { WriteBatch } from "@/data/store/write-batch";
 import type { InboxEntry } from "@/domain/schemas/notice";
 
-import { loadParentHistories, stageIfChanged } from "./stage-pull";
+import { isStored, loadParentHistories, stageIfChanged } from "./stage-pull";
 
 export interface UploadResult {
   entry: OutboxEntry;
-  /** `present`: the server already had this revision, or a row with this id. */
+  /** `present`: the server keeps its version, and the user loses nothing by that. */
   outcome: "written" | "present" | "superseded" | "refused";
   /** The server's version before the upload, if it had one. */
   remote?: WritableRecord;
@@ -66,9 +67,11 @@ export async function stageUploadResults(
       stageServerRevision(
         batch,
         currentEntry,
-        outcome === "written" ? record : (remote as MutableRecord | undefined),
+        (outcome === "written" ? rebaseEntry(entry, remote) : remote) as MutableRecord | undefined,
       );
-    else if (outcome === "refused") batch.removeRecord(collection, record);
+    // A pull may have replaced the refused row with another member's row of the same derived id.
+    else if (outcome === "refused" && isStored(batch, entry))
+      batch.removeRecord(collection, record);
     else if (remote && batch.getObligation(record.obligationId))
       stageIfChanged(batch, { collection, record: remote });
 

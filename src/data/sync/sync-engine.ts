@@ -154,11 +154,12 @@ export class SyncEngine {
   private handlePullFailure(error?: unknown): void {
     this.stopPull();
     // A listener on a shared obligation is denied when the share ends; the next pull removes it.
-    if (!(error instanceof PermissionDeniedError)) this.isUnreachable = true;
+    const isDenied = error instanceof PermissionDeniedError;
+    if (!isDenied) this.isUnreachable = true;
     if (error instanceof AuthError) {
       if (error.code === "session_expired" || error.code === "invalid_credentials")
         this.credentials = "missing";
-    } else if (error && this.isUnreachable) {
+    } else if (error && !isDenied) {
       logError("Pulling remote changes", error);
     }
     if (this.credentials === "valid") this.pullRetry.scheduleRetry();

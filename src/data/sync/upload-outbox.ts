@@ -1,5 +1,6 @@
 import type { AccountStore } from "@/data/store/account-store";
-import { canOverwrite } from "@/data/store/revisions";
+import { rebaseEntry } from "@/data/store/outbox";
+import { canOverwrite, hasSameEffect } from "@/data/store/revisions";
 import {
   COLLECTION_SCHEMAS,
   type MutableRecord,
@@ -21,6 +22,7 @@ import { type UploadResult, stageUploadResults } from "./stage-upload-results";
 /** Security rules may read 20 documents per transaction; each record needs about one. */
 const MAXIMUM_BATCH_SIZE = 15;
 const TRANSACTION_TIMEOUT_MS = 15_000;
+const REFUSAL_DENIAL_COUNT = 3;
 
 type UploadServices = Pick<BackendServices, "auth" | "database">;
 
@@ -34,18 +36,20 @@ function decideOutcome(entry: OutboxEntry, document: RemoteDocument | null): Upl
   const { collection, record } = entry;
   const remote = document ? COLLECTION_SCHEMAS[collection].safeParse(document).data : undefined;
   if (!remote) return { entry, outcome: "written" };
-  if (!("revisionId" in record) || record.revisionId === (remote as MutableRecord).revisionId)
-    return { entry, outcome: "present", remote };
-  return {
-    entry,
-    outcome: canOverwrite(record, remote as MutableRecord) ? "written" : "superseded",
-    remote,
-  };
+  if ("revisionId" in record) {
+    if (record.revisionId === (remote as MutableRecord).revisionId)
+      return { entry, outcome: "present", remote };
+    if (entry.origin !== "derived" && canOverwrite(record, remote as MutableRecord))
+      return { entry, outcome: "written", remote };
+  }
+  const isLoss = !entry.origin && !hasSameEffect(collection, rebaseEntry(entry, remote), remote);
+  return { entry, outcome: isLoss ? "superseded" : "present", remote };
 }
 
 /** Lists every field that the app owns, so that the merge also deletes the absent ones. */
-function toRemoteWrite({ collection, record }: OutboxEntry): RemoteWrite {
-  const values: Record<string, unknown> = record;
+function toRemoteWrite({ entry, remote }: UploadResult): RemoteWrite {
+  const { collection, record } = entry;
+  const values: Record<string, unknown> = rebaseEntry(entry, remote);
   const fieldNames = Object.keys(COLLECTION_SCHEMAS[collection].shape).filter(
     (name) => !SERVER_FIELDS[collection]?.includes(name),
   );
@@ -69,9 +73,7 @@ async function attemptUpload(
   const keys = entries.map(({ collection, record }) => ({ collection, id: record.id }));
   const transaction = database.runTransaction(keys, (documents) => {
     results = entries.map((entry, index) => decideOutcome(entry, documents[index] ?? null));
-    return results
-      .filter(({ outcome }) => outcome === "written")
-      .map(({ entry }) => toRemoteWrite(entry));
+    return results.filter(({ outcome }) => outcome === "written").map(toRemoteWrite);
   });
   try {
     await withTimeout(transaction, TRANSACTION_TIMEOUT_MS);
@@ -84,22 +86,24 @@ async function attemptUpload(
 }
 
 /**
- * Uploads one record of a denied batch. A stale read and an expired token are denied too, so a
- * refusal takes two denials against the same remote revision, with a token refresh between them.
+ * Uploads one record of a denied batch. An expired token and a stale read are denied too, so a
+ * refusal takes a token refresh and then two denials against the same remote revision.
  */
 async function uploadSingle(
   entry: OutboxEntry,
   userId: string,
   services: UploadServices,
 ): Promise<UploadResult[]> {
-  const firstAttempt = await attemptUpload([entry], userId, services);
-  if (!firstAttempt.isDenied) return firstAttempt.results;
-  await services.auth.refreshToken();
-  const secondAttempt = await attemptUpload([entry], userId, services);
-  if (!secondAttempt.isDenied) return secondAttempt.results;
+  const deniedRemotes: UploadResult["remote"][] = [];
+  while (deniedRemotes.length < REFUSAL_DENIAL_COUNT) {
+    if (deniedRemotes.length === 1) await services.auth.refreshToken();
+    const { isDenied, results } = await attemptUpload([entry], userId, services);
+    if (!isDenied) return results;
+    deniedRemotes.push(results[0]?.remote);
+  }
 
-  const remote = secondAttempt.results[0]?.remote;
-  if (JSON.stringify(remote) !== JSON.stringify(firstAttempt.results[0]?.remote))
+  const [previousRemote, remote] = deniedRemotes.slice(-2);
+  if (JSON.stringify(remote) !== JSON.stringify(previousRemote))
     throw new Error(`${entry.id} changed remotely between two denied uploads`);
   return [{ entry, outcome: "refused", remote }];
 }

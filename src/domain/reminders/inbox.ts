@@ -48,9 +48,12 @@ export function listElapsedReminders(
   return Array.from(latestAlerts, ([id, alert]) => toInboxEntry(alert, id));
 }
 
-/** Returns whether `entry` is the user's only record of a change that was not kept. */
-function isDataLossNotice({ kind }: InboxEntry): boolean {
-  return kind === "change_refused" || kind === "edit_superseded" || kind === "storage_damaged";
+/** Returns whether `entry` is unread and the user's only record of a change that was not kept. */
+export function isUnreadLossNotice({ kind, isRead }: InboxEntry): boolean {
+  return (
+    !isRead &&
+    (kind === "change_refused" || kind === "edit_superseded" || kind === "storage_damaged")
+  );
 }
 
 export function sortNewestFirst(inbox: readonly InboxEntry[]): InboxEntry[] {
@@ -60,7 +63,7 @@ export function sortNewestFirst(inbox: readonly InboxEntry[]): InboxEntry[] {
 /** Returns the ids of the oldest entries past the capacity. An unread data loss notice is exempt. */
 export function listEvictedIds(inbox: readonly InboxEntry[]): string[] {
   if (inbox.length <= INBOX_CAPACITY) return [];
-  return sortNewestFirst(inbox.filter((entry) => entry.isRead || !isDataLossNotice(entry)))
+  return sortNewestFirst(inbox.filter((entry) => !isUnreadLossNotice(entry)))
     .slice(INBOX_CAPACITY)
     .map((entry) => entry.id);
 }
