@@ -6,7 +6,7 @@ export interface DocumentKey {
   id: string;
 }
 
-/** Merges `fields` into a document and stamps `syncedAt`. An undefined value deletes its field. */
+/** Replaces `fields` of a document and stamps `syncedAt`. An undefined value deletes its field. */
 export interface RemoteWrite extends DocumentKey {
   fields: Record<string, unknown>;
 }

@@ -1,5 +1,4 @@
 import { randomUUID } from "node:crypto";
-import { basename, dirname } from "node:path";
 
 import { zipSync } from "fflate";
 
@@ -14,6 +13,7 @@ import { createReceiptLookup } from "@/domain/payments/receipt-lookup";
 
 import { openMemoryArchive } from "../../dev/browser/memory-archive";
 import { computeChecksum } from "../../functions/src/backup/compute-checksum";
+import { createMemoryFiles } from "./memory-files";
 import { buildObligation, buildPayment } from "./records";
 import { TEST_USER_ID, openTestStore } from "./test-store";
 
@@ -54,16 +54,7 @@ export function buildVoid(row, recordedBy = row.recordedBy) {
 export async function openBackupDevice(options?) {
   const device = await openTestStore(options);
   const { store, userId } = device;
-  const fileContents = new Map();
-  const files = {
-    writeFile: async (path, bytes) => void fileContents.set(path, bytes),
-    readFile: async (path) => fileContents.get(path) ?? null,
-    deleteFile: async (path) => void fileContents.delete(path),
-    listFiles: async (directory) =>
-      [...fileContents.keys()].flatMap((path) =>
-        dirname(path) === directory ? basename(path) : [],
-      ),
-  };
+  const { files, fileContents } = createMemoryFiles();
   const services = { computeChecksum, files };
   const readReceipt = ({ id }) => files.readFile(getReceiptPath(userId, id));
 

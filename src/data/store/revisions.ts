@@ -54,6 +54,8 @@ export function hasSameEffect(
   if ("deleted" in local && local.deleted) return !fields.includes("deleted");
   if ("paidOn" in local) {
     if (local.kind === "void") return !fields.includes("voidedPaymentId");
+    // An adjustment is computed again from the obligation's statement after each sync.
+    if (local.reason === "statement") return true;
     // The id of a generated row names its period or payment; its date is the day of the action.
     if (local.reason) return !fields.includes("kind") && !fields.includes("amount");
   }

@@ -102,7 +102,10 @@ export function createFirestoreDatabase(firestore: Firestore): RemoteDatabase {
                 value ?? deleteField(),
               ]);
               const fields = { ...Object.fromEntries(entries), syncedAt: serverTimestamp() };
-              transaction.set(doc(firestore, write.collection, write.id), fields, { merge: true });
+              // `merge: true` would keep the stored keys of a nested map.
+              transaction.set(doc(firestore, write.collection, write.id), fields, {
+                mergeFields: Object.keys(fields),
+              });
             }
           },
           { maxAttempts: 1 },

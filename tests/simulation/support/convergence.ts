@@ -1,4 +1,4 @@
-import { assertDeviceEqualsServer } from "./invariants";
+import { assertDeviceEqualsServer, assertStatementsBalanced } from "./invariants";
 import type { SimulatedDevice } from "./simulated-device";
 import { MAXIMUM_DELAY_MS } from "./simulated-network";
 import type { World } from "./world";
@@ -42,6 +42,7 @@ async function checkDevice(world: World, device: SimulatedDevice) {
     if (!device.account) return;
     await device.account.store.database.loadHistories();
     assertDeviceEqualsServer(world, device);
+    assertStatementsBalanced(device);
     device.readInbox();
   });
 }

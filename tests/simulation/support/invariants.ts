@@ -3,6 +3,7 @@ import { deepStrictEqual, ok } from "node:assert";
 import { COLLECTION_SCHEMAS, isHistoryCollection } from "@/data/store/tables";
 import { listEffectiveRows } from "@/domain/ledger/rows";
 import { summarizeObligation } from "@/domain/ledger/summary";
+import { buildStatementRepair } from "@/domain/payments/statements";
 
 import type { SimulatedDevice } from "./simulated-device";
 import type { World } from "./world";
@@ -95,6 +96,17 @@ export function assertNoticesJustified({
           : kind !== "storage_damaged";
       ok(isJustified, `A notice on ${name} has no cause: ${JSON.stringify(notice)}`);
     }
+  }
+}
+
+/** Asserts that each card's rows add up to its latest statement, whichever device wrote them. */
+export function assertStatementsBalanced({ account, name }: SimulatedDevice) {
+  const { userId, store } = account;
+  for (const { obligation } of store.getState().items) {
+    if (obligation.ownerId !== userId || obligation.archived) continue;
+    const { payments } = store.database.getHistory(obligation.id);
+    const repairRows = buildStatementRepair({ obligation, payments, userId });
+    ok(repairRows.length === 0, `The statement of ${obligation.id} on ${name} is unbalanced`);
   }
 }
 

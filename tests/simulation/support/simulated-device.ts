@@ -1,6 +1,7 @@
 import { Session } from "@/data/session/session";
 import { startTodayWorker } from "@/data/session/today-worker";
 import type { InboxEntry } from "@/domain/schemas/notice";
+import { startStatementWorker } from "@/features/payments/lib/statement-worker";
 import { startSharingWorker } from "@/features/sharing/lib/sharing-worker";
 import type { AuthUser } from "@/services/auth-gateway";
 
@@ -70,7 +71,11 @@ export class SimulatedDevice {
       createId: () => world.random.drawId(),
       getCurrentTime: this.getCurrentTime,
     };
-    this.session = new Session(services, [startTodayWorker, startSharingWorker]);
+    this.session = new Session(services, [
+      startTodayWorker,
+      startStatementWorker,
+      startSharingWorker,
+    ]);
     this.startTask(() => this.session.resume(), delayMs);
   }
 

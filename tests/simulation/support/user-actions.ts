@@ -1,6 +1,6 @@
 import { createBackup } from "@/data/backup/create-backup";
 import { restoreBackup } from "@/data/backup/restore-backup";
-import { skipPeriod } from "@/data/commands/adjust-balance";
+import { enterStatement, skipPeriod } from "@/data/commands/adjust-balance";
 import { createBudgetEntry, deleteBudgetEntry } from "@/data/commands/budget-entries";
 import { recordPayment } from "@/data/commands/record-payment";
 import { createObligation, editObligation } from "@/data/commands/save-obligation";
@@ -10,6 +10,7 @@ import { undoPayment } from "@/data/commands/undo-payment";
 import { markInboxRead } from "@/data/commands/update-inbox";
 import { updatePreferences } from "@/data/commands/update-preferences";
 import type { Account } from "@/data/session/account";
+import { addDays } from "@/domain/calendar-date";
 import { listEffectiveRows } from "@/domain/ledger/rows";
 import { createEditBaseline } from "@/domain/obligations/edit-baseline";
 import { canCorrectRow, canUndoRow, listObligationActions } from "@/domain/payments/permissions";
@@ -33,7 +34,7 @@ export type ActionTable = Record<
 
 const RECEIPT_IMAGE = { bytes: Uint8Array.of(1, 2, 3), width: 1, height: 1 };
 const OBLIGATION_TERMS = [
-  { type: "one_time" },
+  { type: "one_time", category: "credit_card" },
   { type: "recurring", frequency: "monthly" },
   { type: "installment", frequency: "monthly", installmentCount: 6 },
   { type: "monthly_interest", interestRatePct: 2, interestBasis: "diminishing" },
@@ -62,7 +63,8 @@ async function submitPayment(context: ActionContext, obligationId, correctedRow?
   const amount = 10_000 + world.payments.length;
   const payment = { id, amount, obligationId, userId, device, isConfirmed: false };
   world.payments.push(payment);
-  const input = { id, amount, paidOn: store.getState().today, correctedRow };
+  const paidOn = addDays(store.getState().today, -random.drawInteger(3));
+  const input = { id, amount, paidOn, correctedRow };
   const image = random.drawBoolean(0.15) ? RECEIPT_IMAGE : undefined;
   await recordPayment(context, obligationId, input, image);
   payment.isConfirmed = true;
@@ -117,6 +119,17 @@ export const USER_ACTIONS: ActionTable = {
     1,
     createItemAction("skip", ({ store }, { id }, { nextDue }) =>
       skipPeriod(store, id, nextDue.date),
+    ),
+  ],
+  enter_statement: [
+    4,
+    createItemAction("enterStatement", ({ store, random }, { id }) =>
+      enterStatement(store, id, {
+        issuedOn: store.getState().today,
+        dueDate: "2027-01-28",
+        minimumDue: 50_000,
+        balance: 1_000_000 + random.drawInteger(400_000),
+      }),
     ),
   ],
   correct_payment: [

@@ -23,9 +23,10 @@ export function startStatementWorker({
   const repairStatements = async (): Promise<void> => {
     if (sync.state.getState().status !== "synced") return;
     for (const item of store.getState().items) {
-      const { id, type, statement, ownerId } = item.obligation;
-      if (!statement || type !== "one_time" || ownerId !== userId || checkedItems.has(item))
-        continue;
+      const { id, type, statement, ownerId, archived } = item.obligation;
+      if (!statement || type !== "one_time" || ownerId !== userId) continue;
+      // An archived card accepts no rows, and its refusal would end the loop.
+      if (archived || checkedItems.has(item)) continue;
       await commitRows(store, id, (context) => ({ rows: buildStatementRepair(context) }));
       checkedItems.add(item);
     }
