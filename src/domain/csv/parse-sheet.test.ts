@@ -26,6 +26,10 @@ describe("parseSheet", () => {
     ["Name,Amount,Due,Monthly rate\nA,5,15,250%", { code: "invalid_rate" }],
     ["Name,Amount,Due,Instalments\nA,5,15,2.5", { code: "invalid_integer" }],
     ["Name,Amount,Due,Instalments\nA,500,15,1000", { code: "schedule_out_of_range" }],
+    [
+      "Name,Amount,Due,Monthly rate,Siloy history\nA,500,2100-12-31,1,2027-01-01 payment 9",
+      { code: "schedule_out_of_range" },
+    ],
     ["Name,Balance,Status\nA,5,Bayad na", { code: "already_paid" }],
     ["Name,Amount,Balance\nA,5,0.00", { code: "already_paid" }],
     ["Name,Amount\nTotal January,5", { code: "possible_total" }],

@@ -103,6 +103,7 @@ function parseRow(row: RowReader, line: number, today: CalendarDate): ImportRow 
   };
   const ledgerRows = history.map((entry, index) => ({ ...entry, id: "", createdAt: index }));
   const { remainingAmount, nextDue } = computeLedger(terms, ledgerRows, today);
+  if (nextDue && nextDue.date > LIMITS.lastDate) row.rejectCell("dueDate", "schedule_out_of_range");
   const sourceId = row.readText("sourceId", LIMITS.idLength);
   return { line, fields, history, sourceId, isDueDateRelative, remainingAmount, nextDue };
 }
