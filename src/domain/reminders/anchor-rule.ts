@@ -17,6 +17,7 @@ export function advanceRule(rule: ReminderRule, item: ObligationItem): ReminderR
   const dueDate = getAlertFigures(item).nextDue?.date;
   if (!dueDate || dueDate === rule.anchorDueDate) return rule;
   const startTime = addDays(dueDate, -rule.leadDays) + rule.firstAt.slice(10);
-  const keepsFirstAlert = rule.firstAt > startTime && isAnchorScheduled(rule, item);
+  const keepsFirstAlert =
+    rule.firstAt > startTime && isAnchorScheduled(rule, item) && dueDate > rule.anchorDueDate!;
   return { ...rule, anchorDueDate: dueDate, firstAt: keepsFirstAlert ? rule.firstAt : startTime };
 }

@@ -9,6 +9,7 @@ import { proposeFirstAlert } from "./default-reminder";
 import { createAlertLister } from "./due-alerts";
 
 const ANCHOR = { firstAt: "2027-01-13T09:00", anchorDueDate: "2027-01-15" };
+const FEBRUARY_ANCHOR = { firstAt: "2027-02-13T09:00", anchorDueDate: "2027-02-15" };
 const UNDATED = { type: "one_time", dueDate: undefined };
 const ONCE = { repeat: "none", untilPaid: false };
 
@@ -52,6 +53,10 @@ const SERIES_CASES = [
     "02-15T09:00 02-16T09:00 02-17T09:00 02-18T09:00"],
   ["precedes firstAt once an edit moves the due", { terms: { dueDate: "2027-01-10" } },
     "01-08T09:00 01-09T09:00 01-10T09:00 01-11T09:00"],
+  ["resumes for a due whose payment was undone after saving", { rule: FEBRUARY_ANCHOR },
+    "01-13T09:00 01-14T09:00 01-15T09:00 01-16T09:00"],
+  ["resumes for a reopened due without untilPaid", { rule: { ...FEBRUARY_ANCHOR, ...ONCE } },
+    "01-13T09:00 02-13T09:00 03-13T09:00 04-13T09:00"],
   ["follows a date added to an undated debt", { terms: { type: "one_time", dueDate: "2027-01-10" }, rule: { anchorDueDate: undefined } },
     "01-08T09:00 01-09T09:00 01-10T09:00 01-11T09:00"],
   ["runs only the oldest unpaid due's series", { rule: { repeat: "weekly" }, now: "2027-02-09T10:00" },

@@ -80,6 +80,21 @@ function listSeries(rule: ReminderRule, item: ObligationItem, fromMinute: WallMi
   return pastAnchorSeries.concat(listUnpaidSeries(fromDate));
 }
 
+/**
+ * Returns the series of the unpaid dues before `anchorDueDate`. They became unpaid after the rule
+ * was saved, through a void, a charge or an edit, so `firstAt` does not delay them.
+ */
+function listReopenedSeries(
+  rule: ReminderRule,
+  item: ObligationItem,
+  fromMinute: WallMinute,
+): Series[] {
+  const { anchorDueDate } = rule;
+  const { nextDue } = getAlertFigures(item);
+  if (!anchorDueDate || !nextDue || nextDue.date >= anchorDueDate) return [];
+  return listSeries(rule, item, fromMinute).filter(({ dueDate }) => dueDate! < anchorDueDate);
+}
+
 /** Returns the first repeat at or after `fromMinute`, which is after `startMinute`. */
 function findRepeat(
   rule: ReminderRule,
@@ -116,9 +131,13 @@ export function visitOccurrences(
 ): void {
   if (!rule.active || !hasUnpaidDue(item)) return;
   const firstMinute = parseWallMinute(rule.firstAt);
+  const earliestMinute =
+    firstMinute > fromMinute && isAnchorScheduled(rule, item) ? firstMinute : fromMinute;
+  const reopenedSeries = listReopenedSeries(rule, item, fromMinute);
   // Series share the cursor, so a later due's alerts begin after the last one of an older due.
-  let cursor = firstMinute > fromMinute && isAnchorScheduled(rule, item) ? firstMinute : fromMinute;
-  for (const series of listSeries(rule, item, cursor)) {
+  let cursor = fromMinute;
+  for (const series of reopenedSeries.concat(listSeries(rule, item, earliestMinute))) {
+    if (cursor < earliestMinute && !reopenedSeries.includes(series)) cursor = earliestMinute;
     let minute: WallMinute | null;
     while ((minute = findAlert(rule, series, cursor)) !== null) {
       if (!visit(minute, series.dueDate)) return;
