@@ -64,10 +64,13 @@ test("acceptance 4: an hourly until-paid reminder stops on every device once pai
   }
 
   await markPaid(page);
-  for (const device of devices) await expectNotifications(device, "pending").toEqual([]);
+  for (const device of devices) {
+    await expectNotifications(device, "pending").toEqual([]);
+    await expectNotifications(device, "delivered").toEqual([]);
+  }
   for (const device of devices) {
     await device.clock.fastForward("48:00:00");
-    expect(await listNotifications(device, "delivered")).toHaveLength(2);
+    expect(await listNotifications(device, "delivered")).toEqual([]);
   }
 });
 

@@ -59,6 +59,16 @@ export class MemoryScheduler {
     this.pending.delete(id);
   }
 
+  async listDelivered() {
+    this.calls.push("listDelivered");
+    return structuredClone(this.delivered);
+  }
+
+  async dismissNotification(id) {
+    this.calls.push(`dismiss ${id}`);
+    this.delivered = this.delivered.filter((request) => request.id !== id);
+  }
+
   async clearNotifications() {
     this.pending.clear();
     this.delivered = [];

@@ -20,12 +20,16 @@ export function createBrowserScheduler(): NotificationScheduler {
 
   const refreshTray = (): void =>
     renderTray(readSystemState(), ({ id, subject }, action) => {
-      updateSystemState({ delivered: omitRequest(readSystemState().delivered, id) });
-      refreshTray();
+      removeFromTray(id);
       if (!action) return;
       if (responseListener) responseListener({ action, subject });
       else updateSystemState({ unhandledResponse: { action, subject } });
     });
+
+  const removeFromTray = (id: string): void => {
+    updateSystemState({ delivered: omitRequest(readSystemState().delivered, id) });
+    refreshTray();
+  };
 
   const deliverDueRequests = (): void => {
     const { pending, delivered, status } = readSystemState();
@@ -62,6 +66,8 @@ export function createBrowserScheduler(): NotificationScheduler {
       deliverDueRequests();
       updateSystemState({ pending: omitRequest(readSystemState().pending, id) });
     },
+    listDelivered: async () => readSystemState().delivered,
+    dismissNotification: async (id) => removeFromTray(id),
     async clearNotifications() {
       updateSystemState({ pending: [], delivered: [], unhandledResponse: undefined });
       refreshTray();

@@ -198,3 +198,25 @@ describe("AlertReconciler", () => {
     expect(scheduler.pending.size).toBe(0);
   });
 });
+
+describe("a delivered alert", () => {
+  it.each([
+    ["is dismissed once its due is paid", { payments: [billPayment] }, 0],
+    ["is dismissed once its bill is archived", { obligations: [{ ...bill, archived: true }] }, 0],
+    ["is dismissed once its bill is deleted", { obligations: [{ ...bill, deleted: true }] }, 0],
+    ["stays after a partial payment", { payments: [{ ...billPayment, amount: 100 }] }, 2],
+  ])("%s", async (_title, changes, expectedCount) => {
+    const { scheduler, reconciler, advanceClock, commitAndReconcile } = await openDevice();
+    const subject = { kind: "notice", obligationId: bill.id };
+    await reconciler.presentNotification({ id: "notice", title: "Jun", body: "Water", subject });
+    advanceClock("2026-10-13T10:00");
+    await reconciler.refreshAlerts();
+    advanceClock("2026-10-14T10:00");
+
+    await commitAndReconcile(changes);
+    expect(scheduler.delivered.map((request) => request.subject.kind)).toEqual([
+      "notice",
+      ...Array(expectedCount).fill("due"),
+    ]);
+  });
+});

@@ -13,6 +13,7 @@ import type {
   NotificationScheduler,
 } from "@/services/notifications/notification-scheduler";
 
+import { NotificationTray } from "./notification-tray";
 import { createRequestPlanner } from "./request-planner";
 
 /** Android can deliver an inexact alarm this long after its time. */
@@ -45,6 +46,7 @@ export class AlertReconciler {
   readonly state: StoreApi<ReconcilerState>;
   private readonly enqueue = createSerialQueue();
   private readonly planRequests = createRequestPlanner();
+  private readonly tray: NotificationTray;
   /** Mirrors the system's list between reads, so a run without changes makes no system call. */
   private pendingRequests = new Map<string, NotificationRequest>();
   /** Pending requests whose alarms may be missing or inexact. */
@@ -58,6 +60,7 @@ export class AlertReconciler {
     private readonly store: AccountStore,
     private readonly scheduler: NotificationScheduler,
   ) {
+    this.tray = new NotificationTray(store, scheduler);
     this.state = createStore(() => ({ plannedAt: store.services.getCurrentTime() }));
   }
 
@@ -69,6 +72,7 @@ export class AlertReconciler {
       try {
         await this.prepareSystem();
         await this.applyPlan();
+        await this.tray.dismissSettledAlerts();
       } catch (error) {
         this.isSystemStateStale = true;
         logError("Reconciling alerts", error);
@@ -114,6 +118,7 @@ export class AlertReconciler {
     }
     if (!this.isSystemStateStale) return;
     this.isSystemStateStale = false;
+    this.tray.invalidateCache();
     const permissions = await scheduler.getPermissions();
     const requests = await scheduler.listPending();
     this.pendingRequests = new Map(requests.map((request) => [request.id, request]));
@@ -150,6 +155,7 @@ export class AlertReconciler {
     for (const id of obsoleteIds) {
       if (this.isStopped) return;
       await scheduler.cancelNotification(id);
+      if (pendingRequests.get(id)!.fireAt <= currentTime) this.tray.invalidateCache();
       pendingRequests.delete(id);
     }
     if (this.state.getState().permissions?.status !== "granted") return;

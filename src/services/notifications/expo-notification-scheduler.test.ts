@@ -20,6 +20,7 @@ vi.mock("expo-notifications", () => ({
   getLastNotificationResponse: vi.fn(),
   getNotificationChannelAsync: vi.fn(),
   getPermissionsAsync: vi.fn(),
+  getPresentedNotificationsAsync: vi.fn(),
   scheduleNotificationAsync: vi.fn(),
   setNotificationCategoryAsync: vi.fn(),
   setNotificationChannelAsync: vi.fn(),
@@ -100,6 +101,15 @@ describe.each([
     ]);
     expect(Notifications.clearLastNotificationResponse).toHaveBeenCalledTimes(2);
     expect(Notifications.dismissNotificationAsync.mock.calls).toEqual([[request.id]]);
+  });
+
+  it("lists a delivered notification and dismisses it by its id", async () => {
+    const scheduler = createScheduler(platform);
+    const notification = { date: request.fireAt, request: await scheduleRequest(scheduler) };
+    Notifications.getPresentedNotificationsAsync.mockResolvedValue([notification]);
+    expect(await scheduler.listDelivered()).toEqual([request]);
+    await scheduler.dismissNotification(request.id);
+    expect(Notifications.dismissNotificationAsync).toHaveBeenCalledWith(request.id);
   });
 
   it("clears delivered notifications as well as pending ones", async () => {

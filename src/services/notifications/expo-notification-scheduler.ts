@@ -98,6 +98,11 @@ export function createExpoNotificationScheduler(): NotificationScheduler {
     scheduleNotification: (request) =>
       Notifications.scheduleNotificationAsync(toExpoRequest(request)),
     cancelNotification: (id) => Notifications.cancelScheduledNotificationAsync(id),
+    listDelivered: async () =>
+      (await Notifications.getPresentedNotificationsAsync()).map(({ request }) =>
+        fromExpoRequest(request),
+      ),
+    dismissNotification: (id) => Notifications.dismissNotificationAsync(id),
     async clearNotifications() {
       await Notifications.cancelAllScheduledNotificationsAsync();
       await Notifications.dismissAllNotificationsAsync();

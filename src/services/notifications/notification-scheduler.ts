@@ -55,6 +55,10 @@ export interface NotificationScheduler {
   /** Replaces a pending request with the same id. A `fireAt` that has passed fires immediately. */
   scheduleNotification(request: NotificationRequest): Promise<unknown>;
   cancelNotification(id: string): Promise<void>;
+  /** Returns the delivered notifications that are still in the tray. */
+  listDelivered(): Promise<NotificationRequest[]>;
+  /** Removes a delivered notification from the tray. An unknown `id` is ignored. */
+  dismissNotification(id: string): Promise<void>;
   /** Removes pending requests, delivered notifications and an unhandled response. */
   clearNotifications(): Promise<void>;
   /** Delivers each response once, starting with the one that launched the app. */
