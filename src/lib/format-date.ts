@@ -17,16 +17,17 @@ type NameList = "months" | "shortMonths" | "weekdays" | "shortWeekdays";
 const nameListCache = new Map<string, string[]>();
 
 /** Returns the month names from January, or the weekday names from Sunday. */
-export function getDateNames(list: NameList): readonly string[] {
-  const cacheKey = i18n.language + list;
+export function getDateNames(list: NameList, language = i18n.language): readonly string[] {
+  const cacheKey = language + list;
   let names = nameListCache.get(cacheKey);
-  if (!names) nameListCache.set(cacheKey, (names = i18n.t(`dates.${list}`).split(",")));
+  if (!names)
+    nameListCache.set(cacheKey, (names = i18n.t(`dates.${list}`, { lng: language }).split(",")));
   return names;
 }
 
 /** `Jan` */
-export function formatShortMonth(date: CalendarDate | CalendarMonth): string {
-  return getDateNames("shortMonths")[getMonthIndex(date) % 12]!;
+export function formatShortMonth(date: CalendarDate | CalendarMonth, language?: string): string {
+  return getDateNames("shortMonths", language)[getMonthIndex(date) % 12]!;
 }
 
 /** `January 2027`, or `January` when `today` is in the same year. */
@@ -37,8 +38,8 @@ export function formatMonth(date: CalendarDate | CalendarMonth, today?: Calendar
 }
 
 /** `Jan 12, 2027`, or `Jan 12` when `today` is in the same year. */
-export function formatDate(date: CalendarDate, today?: CalendarDate): string {
-  const monthAndDay = `${formatShortMonth(date)} ${getDayOfMonth(date)}`;
+export function formatDate(date: CalendarDate, today?: CalendarDate, language?: string): string {
+  const monthAndDay = `${formatShortMonth(date, language)} ${getDayOfMonth(date)}`;
   const year = date.slice(0, 4);
   return today?.startsWith(year) ? monthAndDay : `${monthAndDay}, ${year}`;
 }

@@ -252,8 +252,11 @@ test("a member is offered only what their role may write", async ({ page }) => {
   await signIn(page, member);
 
   await openDetail(page, viewedDebt);
-  for (const name of ["Record payment", "Mark paid", "More actions"])
+  for (const name of ["Record payment", "Mark paid"])
     await expect(getButton(page, name)).toBeHidden();
+  const menuActions = page.getByRole("dialog").getByRole("button").filter({ hasText: /\w/ });
+  await getButton(page, "More actions").click();
+  await expect(menuActions).toHaveText([/Send a statement/]);
   await page.goto(`/record-payment?obligationId=${viewedDebt.id}`);
   await expect(page.getByText("Your access doesn't include this")).toBeVisible();
 
@@ -263,10 +266,11 @@ test("a member is offered only what their role may write", async ({ page }) => {
   await expect(page.getByRole("dialog").getByRole("button")).toHaveCount(1);
   await chooseSheetAction(page, "Close");
   await getButton(page, "More actions").click();
-  await expect(page.getByRole("dialog").getByRole("button").filter({ hasText: /\w/ })).toHaveText([
+  await expect(menuActions).toHaveText([
     /Add a charge/,
     /Take an amount off/,
     /Skip this period/,
+    /Send a statement/,
   ]);
   await chooseSheetAction(page, "Close");
 

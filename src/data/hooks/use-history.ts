@@ -11,13 +11,9 @@ export interface HistoryLoad<Value> {
   error: unknown;
 }
 
-/** Loads one obligation's history, or all. `value` identifies the loaded version of the rows. */
-function useHistoryVersion(obligationId?: string): HistoryLoad<number> {
+/** Loads the histories of `obligationIds`, or all. `value` identifies the loaded version of the rows. */
+function useHistoryVersion(obligationIds?: readonly string[]): HistoryLoad<number> {
   const { store } = useAccount();
-  const obligationIds = useMemo(
-    () => (obligationId === undefined ? undefined : [obligationId]),
-    [obligationId],
-  );
   const historyVersion = useAccountState((state) => state.historyVersion);
   const [outcome, setOutcome] = useState<{ error?: unknown }>({});
   const isLoaded = store.database.hasHistories(obligationIds);
@@ -38,14 +34,20 @@ function useHistoryVersion(obligationId?: string): HistoryLoad<number> {
 /** Returns the obligation's payments and receipts, and re-renders when they change. */
 export function useHistory(obligationId: string): HistoryLoad<History> {
   const { database } = useAccount().store;
-  const { value: version, error } = useHistoryVersion(obligationId);
+  const obligationIds = useMemo(() => [obligationId], [obligationId]);
+  const { value: version, error } = useHistoryVersion(obligationIds);
   return { value: version === undefined ? undefined : database.getHistory(obligationId), error };
 }
 
-/** Returns a lookup of every obligation's history. Its identity changes when any row does. */
-export function useAllHistories(): HistoryLoad<(obligationId: string) => History> {
+/**
+ * Returns a lookup of every obligation's history, or of those in the memoised `obligationIds`. Its
+ * identity changes when any row does.
+ */
+export function useAllHistories(
+  obligationIds?: readonly string[],
+): HistoryLoad<(obligationId: string) => History> {
   const { database } = useAccount().store;
-  const { value: version, error } = useHistoryVersion();
+  const { value: version, error } = useHistoryVersion(obligationIds);
   const value = useMemo(() => {
     if (version === undefined) return undefined;
     const histories = new Map(database.histories);

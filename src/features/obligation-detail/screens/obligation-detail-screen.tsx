@@ -8,6 +8,8 @@ import { IconButton } from "@/components/ui/icon-button";
 import { Column } from "@/components/ui/stack";
 import { useAccount } from "@/data/hooks/use-account";
 import type { ObligationItem } from "@/domain/ledger/summary";
+import { FollowUpButton } from "@/features/counterparties/components/follow-up-button";
+import { listCounterpartyActions } from "@/features/counterparties/lib/counterparty-actions";
 import { BalanceCard } from "@/features/obligation-detail/components/balance-card";
 import { DueCard } from "@/features/obligation-detail/components/due-card";
 import { FactsSection } from "@/features/obligation-detail/components/facts-section";
@@ -25,8 +27,12 @@ function ObligationDetail({ item }: { item: ObligationItem }): ReactElement {
   const { t } = useTranslation();
   const account = useAccount();
   const { obligation } = item;
-  const actions = listMenuActions(account, item);
-  const menuButton = actions.length > 0 && (
+  const actions = listMenuActions(
+    account,
+    item,
+    listCounterpartyActions(obligation, account.userId),
+  );
+  const menuButton = (
     <IconButton
       icon="ellipsis-horizontal"
       label={t("actions.more")}
@@ -45,6 +51,7 @@ function ObligationDetail({ item }: { item: ObligationItem }): ReactElement {
         <DoublePaymentBanner item={item} />
         <DueCard item={item} />
         <PrimaryActions item={item} />
+        <FollowUpButton items={[item]} payee={obligation.payee} />
       </Column>
       <RemindersSection item={item} />
       <SharingSection item={item} />

@@ -86,9 +86,18 @@ export function showObligationActions(account: Account, item: ObligationItem): v
   else showSheet({ title: item.obligation.name, actions });
 }
 
-/** Returns the detail screen's menu. Deleting closes that screen. */
-export function listMenuActions(account: Account, item: ObligationItem): SheetAction[] {
-  return listObligationActions(item, account.userId)
+/** Returns the detail screen's menu, with `extraActions` before Delete, which closes that screen. */
+export function listMenuActions(
+  account: Account,
+  item: ObligationItem,
+  extraActions: readonly SheetAction[],
+): SheetAction[] {
+  const actions = listObligationActions(item, account.userId)
     .filter((action) => !BUTTON_ACTIONS.includes(action))
     .map((action) => buildObligationAction(account, item, action, closeScreen));
+  return [
+    ...actions.filter((action) => !action.isDestructive),
+    ...extraActions,
+    ...actions.filter((action) => action.isDestructive),
+  ];
 }
