@@ -33,8 +33,6 @@ export const premium = {
     "Cancel any time in your store's subscription settings, at least 24 hours before it renews.",
   subscribe: "Subscribe",
   restore: "Restore purchases",
-  terms: "Terms of use",
-  privacy: "Privacy policy",
   unavailable: {
     title: "Subscriptions are unavailable",
     message:

@@ -32,8 +32,6 @@ export const premium: Translation<"premium"> = {
     "Puwedeng i-cancel anumang oras sa subscription settings ng store, basta 24 oras bago mag-renew.",
   subscribe: "Mag-subscribe",
   restore: "I-restore ang mga binili",
-  terms: "Mga tuntunin",
-  privacy: "Privacy policy",
   unavailable: {
     title: "Hindi available ang subscription",
     message:

@@ -9,6 +9,7 @@ import { FormScreen } from "@/components/form/form-screen";
 import { EmailField, PasswordField, TextField } from "@/components/form/text-fields";
 import { useAppForm } from "@/components/form/use-app-form";
 import { Button } from "@/components/ui/button";
+import { LegalLinks } from "@/components/ui/legal-links";
 import { useSession } from "@/data/hooks/use-account";
 import {
   MINIMUM_PASSWORD_LENGTH,
@@ -86,6 +87,7 @@ export function SignUpScreen({
         label={t("signUp.signIn")}
         onPress={() => router.dismissTo("/sign-in")}
       />
+      <LegalLinks />
     </FormScreen>
   );
 }

@@ -6,10 +6,10 @@ import { useTranslation } from "react-i18next";
 
 import { Screen } from "@/components/layout/screen";
 import { AppText } from "@/components/ui/app-text";
-import { Button } from "@/components/ui/button";
+import { LegalLinks } from "@/components/ui/legal-links";
 import { ListRow } from "@/components/ui/list-row";
 import { Section } from "@/components/ui/section";
-import { Column, Row } from "@/components/ui/stack";
+import { Column } from "@/components/ui/stack";
 import { PremiumHero } from "@/features/premium/components/premium-hero";
 import { PurchasePanel } from "@/features/premium/components/purchase-panel";
 import { usePurchase } from "@/features/premium/hooks/use-purchase";
@@ -49,10 +49,7 @@ export function PremiumScreen(): ReactElement {
         ) : (
           <PurchasePanel flow={flow} />
         )}
-        <Row justify="center" gap="gutter" isWrapping>
-          <Button variant="link" label={t("terms")} onPress={() => router.navigate("/terms")} />
-          <Button variant="link" label={t("privacy")} onPress={() => router.navigate("/privacy")} />
-        </Row>
+        <LegalLinks />
       </Column>
     </Screen>
   );

@@ -1,0 +1,1 @@
+export { PrivacyScreen as default } from "@/features/help/screens/privacy-screen";
