@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useMemo } from "react";
+import { type ReactNode, useEffect, useMemo } from "react";
 
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
@@ -10,9 +10,11 @@ import { useUnistyles } from "react-native-unistyles";
 import { useStore } from "zustand";
 
 import { useSession } from "@/data/hooks/use-account";
+import { useIsFirstRun } from "@/features/onboarding/hooks/use-is-first-run";
 
-export function RootLayout(): ReactElement {
+export function RootLayout(): ReactNode {
   const isSignedIn = useStore(useSession().state, (state) => state.account !== null);
+  const isFirstRun = useIsFirstRun(isSignedIn);
   const { theme, rt: runtime } = useUnistyles();
   const { background, card, text, border, accent } = theme.colors;
   const isDark = runtime.themeName === "dark";
@@ -28,13 +30,14 @@ export function RootLayout(): ReactElement {
     void setBackgroundColorAsync(background);
   }, [background]);
 
+  if (isFirstRun === undefined) return null;
   return (
     <GestureHandlerRootView>
       <KeyboardProvider>
         <ThemeProvider value={navigationTheme}>
           <StatusBar style={isDark ? "light" : "dark"} />
           <Stack screenOptions={{ headerShown: false, animation: "fade" }}>
-            <Stack.Protected guard={isSignedIn} redirectTo="/sign-in">
+            <Stack.Protected guard={isSignedIn} redirectTo={isFirstRun ? "/welcome" : "/sign-in"}>
               <Stack.Screen name="(account)" />
             </Stack.Protected>
             <Stack.Protected guard={!isSignedIn} redirectTo="/">

@@ -7,10 +7,6 @@ export const home = {
   noDues: "Nothing has a due date coming up.",
   owedToYou: "Owed to you",
   owedToYouHint: "Money you lent",
-  empty: {
-    title: "Add your first debt or bill",
-    message: "Kuryente, hulugan, utang kay Ate: Siloy keeps track and reminds you until it's paid.",
-  },
   bird: {
     overdue_one: "{{name}} is {{count}} day late. {{amount}} and you're caught up.",
     overdue_other: "{{name}} is {{count}} days late. {{amount}} and you're caught up.",

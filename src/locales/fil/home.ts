@@ -9,11 +9,6 @@ export const home: Translation<"home"> = {
   noDues: "Walang paparating na due date.",
   owedToYou: "Utang sa iyo",
   owedToYouHint: "Mga ipinautang mo",
-  empty: {
-    title: "Idagdag ang una mong utang o bayarin",
-    message:
-      "Kuryente, hulugan, utang kay Ate: si Siloy na ang maglilista at magpapaalala hanggang mabayaran.",
-  },
   bird: {
     overdue_one: "{{count}} araw nang late ang {{name}}. {{amount}} na lang at updated ka na.",
     overdue_other: "{{count}} na araw nang late ang {{name}}. {{amount}} na lang at updated ka na.",

@@ -5,7 +5,7 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { Screen } from "@/components/layout/screen";
-import { EmptyState, LoadingState } from "@/components/layout/screen-states";
+import { LoadingState } from "@/components/layout/screen-states";
 import { AppText } from "@/components/ui/app-text";
 import { ListRow } from "@/components/ui/list-row";
 import { Section } from "@/components/ui/section";
@@ -20,6 +20,7 @@ import { TotalOwedCard } from "@/features/home/components/total-owed-card";
 import { useDayPeriod } from "@/features/home/hooks/use-day-period";
 import { buildHomeModel } from "@/features/home/lib/home-model";
 import { InboxBell } from "@/features/inbox/components/inbox-bell";
+import { FirstBillPrompt } from "@/features/onboarding/components/first-bill-prompt";
 import { PermissionBanners } from "@/features/reminders/components/permission-banners";
 import { formatWeekdayDate } from "@/lib/format-date";
 import { openAddForm } from "@/lib/navigation";
@@ -63,17 +64,11 @@ function HomeOverview(): ReactElement {
 }
 
 function HomeEmptyState(): ReactElement {
-  const { t } = useTranslation(["home", "common"]);
   const hasBudget = useAccountState((state) => state.budgetEntries.length > 0);
   if (useIsDownloading()) return <LoadingState />;
   return (
     <>
-      <EmptyState
-        pose="welcome"
-        title={t("empty.title")}
-        message={t("empty.message")}
-        action={{ label: t("common:actions.add"), onPress: openAddForm }}
-      />
+      <FirstBillPrompt />
       {hasBudget && <BudgetHomeCard />}
     </>
   );
