@@ -89,10 +89,11 @@ service cloud.firestore {
       return request.resource.data.diff(resource == null ? {} : resource.data).affectedKeys().hasOnly(fields);
     }
 
+    // `data.data` is at most 700 KiB in base64.
     function isChunk(data, index, chunkCount) {
       return data.keys().hasOnly(['data'])
-        && data.data is bytes
-        && data.data.size() <= 716800
+        && data.data is string
+        && data.data.size() <= 955736
         && index.matches('0|[1-9][0-9]{0,3}')
         && int(index) < chunkCount;
     }

@@ -39,7 +39,9 @@ async function seedAccount() {
     payments: [payment, buildPayment(loan)],
     receipts: [receipt],
   });
-  await adminFirestore.doc(`receipts/${receipt.id}/chunks/0`).set({ data: JPEG });
+  await adminFirestore
+    .doc(`receipts/${receipt.id}/chunks/0`)
+    .set({ data: Buffer.from(JPEG).toString("base64") });
   return { user, card, loan, payment, receipt };
 }
 

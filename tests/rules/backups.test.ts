@@ -7,7 +7,6 @@ import {
   initializeTestEnvironment,
 } from "@firebase/rules-unit-testing";
 import {
-  Bytes,
   collection,
   deleteDoc,
   doc,
@@ -60,7 +59,7 @@ function buildBackup(fields = {}) {
 }
 
 const buildSizeFields = (sizeBytes) => ({ sizeBytes, chunkCount: countChunks(sizeBytes) });
-const buildChunk = (length = 1) => ({ data: Bytes.fromUint8Array(new Uint8Array(length)) });
+const buildChunk = (length = 1) => ({ data: Buffer.alloc(length).toString("base64") });
 const writeBackup = (client, backup) => setDoc(doc(client, "backups", backup.id), backup);
 const seedDocument = (path, fields) =>
   environment.withSecurityRulesDisabled((context) =>
@@ -137,7 +136,7 @@ describe("backups", () => {
     const path = await seedBackup();
     await assertFails(setDoc(doc(otherUser, path, "chunks/1"), buildChunk()));
     await assertFails(setDoc(doc(owner, path, "chunks/2"), buildChunk()));
-    await assertFails(setDoc(doc(owner, path, "chunks/1"), buildChunk(LIMITS.chunkBytes + 1)));
+    await assertFails(setDoc(doc(owner, path, "chunks/1"), buildChunk(LIMITS.chunkBytes + 3)));
     await assertSucceeds(setDoc(doc(owner, path, "chunks/1"), buildChunk()));
     await assertSucceeds(setDoc(doc(owner, path, "chunks/1"), buildChunk()));
     await assertFails(setDoc(doc(owner, path, "chunks/1"), buildChunk(2)));

@@ -29,8 +29,11 @@ export async function createAutomaticBackup(
   const { manifest, recordBytes } = await buildBackup(account, createdAt, computeChecksum);
   const backup = buildPendingBackup(id, "automatic", manifest);
   await reference.set(stampSyncedAt(backup));
-  for (const [index, data] of splitIntoChunks(recordBytes).entries())
-    await reference.collection("chunks").doc(String(index)).set({ data });
+  for (const [index, chunk] of splitIntoChunks(recordBytes).entries())
+    await reference
+      .collection("chunks")
+      .doc(String(index))
+      .set({ data: Buffer.from(chunk).toString("base64") });
 
   const isAccountDeleted = (await firestore.doc(`deletedAccounts/${userId}`).get()).exists;
   await (isAccountDeleted ? deleteBackup(reference) : publishBackup(dependencies, backup));

@@ -28,7 +28,9 @@ export const completeBackup: CallableHandler<typeof completeBackupContract> = as
       reference.collection("chunks").doc(String(index)),
     ),
   );
-  const recordBytes = joinChunks(chunks.map((chunk) => chunk.get("data") ?? new Uint8Array()));
+  const recordBytes = joinChunks(
+    chunks.map((chunk) => Buffer.from(chunk.get("data") ?? "", "base64")),
+  );
   if (!(await matchesManifest(recordBytes, backup, computeChecksum)))
     throw new CallableError("incomplete_upload");
   await publishBackup(dependencies, backup);

@@ -8,6 +8,10 @@ import { translateFirestoreError } from "./firestore-database";
 
 const CHUNK_TIMEOUT_MS = 120_000;
 
+/**
+ * Stores each chunk as a base64 string. The SDK's React Native build decodes a `Bytes` value with
+ * one call argument per byte, which overflows Hermes' stack from 128 KiB on.
+ */
 export function createFirestoreChunkStore(firestore: Firestore): ChunkStore {
   // A transaction fails offline instead of queueing in the SDK, and bypasses the SDK's cache.
   const sendRequest = <Result>(
@@ -25,7 +29,7 @@ export function createFirestoreChunkStore(firestore: Firestore): ChunkStore {
       for (const [index, chunk] of chunks.entries()) {
         await sendRequest(async (transaction) =>
           transaction.set(doc(firestore, collection, id, "chunks", String(index)), {
-            data: Bytes.fromUint8Array(chunk),
+            data: Bytes.fromUint8Array(chunk).toBase64(),
           }),
         );
         onProgress?.((index + 1) / chunks.length);
@@ -38,7 +42,7 @@ export function createFirestoreChunkStore(firestore: Firestore): ChunkStore {
           transaction.get(doc(firestore, collection, id, "chunks", String(index))),
         );
         if (!snapshot.exists()) return null;
-        chunks.push((snapshot.get("data") as Bytes).toUint8Array());
+        chunks.push(Uint8Array.from(atob(snapshot.get("data")), (byte) => byte.charCodeAt(0)));
         onProgress?.((index + 1) / chunkCount);
       }
       return joinChunks(chunks);
