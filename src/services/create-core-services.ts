@@ -6,6 +6,7 @@ import { addNetworkStateListener } from "expo-network";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
 import type { CoreServices, DeviceEvents } from "./core-services";
+import { createDeviceClock } from "./device-clock";
 import { type FirebaseClient, createBackendServices } from "./firebase/firebase-client";
 
 const deviceEvents: DeviceEvents = {
@@ -16,7 +17,13 @@ const deviceEvents: DeviceEvents = {
     return () => subscription.remove();
   },
   subscribeToConnectivity(listener) {
-    const subscription = addNetworkStateListener((state) => listener(state.isConnected === true));
+    let previousKey: string | undefined;
+    const subscription = addNetworkStateListener(({ type, isConnected, isInternetReachable }) => {
+      // Android repeats the event whenever the signal strength or the estimated bandwidth changes.
+      const key = `${type}/${isConnected}/${isInternetReachable}`;
+      if (key !== previousKey) listener(isConnected === true);
+      previousKey = key;
+    });
     return () => subscription.remove();
   },
 };
@@ -27,6 +34,6 @@ export function createCoreServices(firebase: FirebaseClient): CoreServices {
     storage: AsyncStorage,
     deviceEvents,
     createId: randomUUID,
-    getCurrentTime: () => Date.now(),
+    getCurrentTime: createDeviceClock(),
   };
 }
