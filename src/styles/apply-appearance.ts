@@ -13,7 +13,7 @@ export function applyAccent(accent: Preferences["accent"]): void {
 
 export function applyColorScheme(theme: Preferences["theme"]): void {
   // Keyboards and pickers follow the native scheme, which a browser does not let a page set.
-  if (Platform.OS !== "web") Appearance.setColorScheme(theme === "system" ? "unspecified" : theme);
+  if (Platform.OS !== "web") Appearance.setColorScheme(theme === "system" ? "auto" : theme);
   UnistylesRuntime.setAdaptiveThemes(theme === "system");
   if (theme !== "system") UnistylesRuntime.setTheme(theme);
 }

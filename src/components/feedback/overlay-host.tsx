@@ -35,6 +35,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
           key={sheet.key}
           title={sheet.title}
           content={sheet.content}
+          hasDraggableContent={sheet.hasDraggableContent}
           actions={sheet.actions}
         />
       )}

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { AccessibilityInfo, Keyboard } from "react-native";
+import { Keyboard } from "react-native";
 
 import { create } from "zustand";
 
@@ -10,6 +10,7 @@ import type { IconName } from "@/components/ui/icon";
 import { describeStorageError } from "@/lib/describe-storage-error";
 import { logError } from "@/lib/log-error";
 
+import { announceMessage } from "./announcements";
 import { triggerHaptic } from "./haptics";
 
 export interface ToastRequest {
@@ -38,6 +39,8 @@ export interface SheetRequest {
   title: string;
   /** Rendered above `actions`, with the account's context but outside the calling screen. */
   content?: ReactNode;
+  /** Leaves vertical drags to `content`, so that only the handle moves the sheet. */
+  hasDraggableContent?: boolean;
   /** Choosing one closes the sheet. */
   actions?: readonly SheetAction[];
 }
@@ -55,16 +58,10 @@ export const useOverlayStore = create<OverlayState>(() => ({
 }));
 
 let sheetCount = 0;
-let areAnnouncementsMuted = false;
-
-/** Stops screen readers from reading toasts, for as long as the app's content is hidden. */
-export function setAnnouncementsMuted(isMuted: boolean): void {
-  areAnnouncementsMuted = isMuted;
-}
 
 export function showToast(message: string, options?: Omit<ToastRequest, "message">): void {
   if (options?.isError) triggerHaptic("error");
-  if (!areAnnouncementsMuted) AccessibilityInfo.announceForAccessibility(message);
+  announceMessage(message);
   useOverlayStore.setState({ toast: { message, ...options } });
 }
 

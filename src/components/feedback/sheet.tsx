@@ -25,7 +25,12 @@ function SheetHandle(): ReactElement {
   return <View style={styles.handle} />;
 }
 
-export function Sheet({ title, content, actions }: SheetRequest): ReactElement {
+export function Sheet({
+  title,
+  content,
+  hasDraggableContent,
+  actions,
+}: SheetRequest): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (
@@ -35,6 +40,7 @@ export function Sheet({ title, content, actions }: SheetRequest): ReactElement {
         accessibilityRole="none"
         accessibilityLabel={null}
         enablePanDownToClose
+        enableContentPanningGesture={!hasDraggableContent}
         topInset={insets.top + TOKENS.spacing.xl}
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}

@@ -3,7 +3,9 @@ import type { ReactElement, ReactNode } from "react";
 import { type FieldValues, useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import { closeSheet, showSheet } from "@/components/feedback/overlays";
 import { AppText } from "@/components/ui/app-text";
+import { Button } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
 import { Column, Row } from "@/components/ui/stack";
@@ -36,10 +38,21 @@ export function DateTimeBox({
   const displayText = value
     ? (isDate ? formatWeekdayDate : formatTime)(value)
     : t(isDate ? "fields.chooseDate" : "fields.chooseTime");
+  const presentPicker = (picker: ReactElement): void =>
+    showSheet({
+      title: label,
+      hasDraggableContent: true,
+      content: (
+        <Column gap="md">
+          <Column align="center">{picker}</Column>
+          <Button label={t("actions.done")} onPress={closeSheet} />
+        </Column>
+      ),
+    });
   return (
     <Row>
       <Column isFlexible>
-        <DateTimeInput {...inputProps} displayText={displayText}>
+        <DateTimeInput {...inputProps} displayText={displayText} presentPicker={presentPicker}>
           <InputBody isInvalid={isInvalid}>
             <Icon name={isDate ? "calendar-outline" : "time-outline"} color="muted" size={18} />
             <AppText color={value ? "text" : "muted"}>{displayText}</AppText>

@@ -5,6 +5,7 @@ import { View } from "react-native";
 import type { Control, FieldPath, FieldValues } from "react-hook-form";
 import { StyleSheet } from "react-native-unistyles";
 
+import { useAnnouncement } from "@/components/feedback/announcements";
 import { AppText } from "@/components/ui/app-text";
 import type { ColorName } from "@/styles/themes";
 
@@ -25,6 +26,7 @@ interface FieldProps {
 
 /** A label above a control, and its error or hint below. */
 export function Field({ label, hint, error, children }: FieldProps): ReactElement {
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       <AppText variant="label" color="muted">

@@ -30,6 +30,8 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={MAXIMUM_FONT_SCALES[variant] ?? 2}
+      // React Native's Text does not translate `aria-live`.
+      accessibilityLiveRegion={props["aria-live"] === "off" ? "none" : props["aria-live"]}
       {...props}
       style={[styles.text(variant, color, align), style]}
     />

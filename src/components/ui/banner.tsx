@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import { StyleSheet } from "react-native-unistyles";
 
+import { useAnnouncement } from "@/components/feedback/announcements";
 import type { Tone } from "@/styles/themes";
 
 import { AppText } from "./app-text";
@@ -36,6 +37,7 @@ export function Banner({
   actions,
   testID,
 }: BannerProps): ReactElement {
+  useAnnouncement(tone === "danger" ? message : undefined);
   return (
     <View
       role={tone === "danger" ? "alert" : undefined}

@@ -19,7 +19,8 @@ export function Spinner({
   return (
     <ActivityIndicator
       color={theme.colors[color]}
-      aria-label={t("loading")}
+      accessible={!isDecorative}
+      accessibilityLabel={isDecorative ? undefined : t("loading")}
       aria-hidden={isDecorative}
     />
   );

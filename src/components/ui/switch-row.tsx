@@ -33,7 +33,8 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): Rea
       </Pressable>
       <View style={styles.control} pointerEvents="box-none">
         <Switch
-          aria-label={rowProps.title}
+          // React Native's Switch and ActivityIndicator do not translate `aria-label`.
+          accessibilityLabel={rowProps.title}
           value={value}
           onValueChange={toggleValue}
           {...colorProps}

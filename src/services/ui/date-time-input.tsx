@@ -2,7 +2,10 @@ import { type ReactElement, type ReactNode, useState } from "react";
 
 import { Keyboard, Platform, Pressable } from "react-native";
 
-import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import DateTimePicker, {
+  DateTimePickerAndroid,
+  type IOSNativeProps,
+} from "@react-native-community/datetimepicker";
 
 import {
   type CalendarDate,
@@ -14,6 +17,7 @@ import { LIMITS } from "@/domain/limits";
 
 /** Any day without a daylight-saving transition, on which every time of day exists. */
 const TIME_REFERENCE_DATE = "2020-01-15";
+const PRESSED_STYLE = { opacity: 0.7 };
 
 export interface DateTimeInputProps {
   mode: "date" | "time";
@@ -24,11 +28,30 @@ export interface DateTimeInputProps {
   displayText: string;
   maximumDate?: CalendarDate;
   onChange: (value: string) => void;
+  /** Shows `picker` across the screen. The iOS picker has a fixed width that a field may lack. */
+  presentPicker: (picker: ReactElement) => void;
   /** The field's visible body; pressing it opens the picker. */
   children: ReactNode;
 }
 
-/** The platform's picker: a dialog on Android, and inline below the field on iOS. */
+/** Holds its own value, because the field that presented it does not render it again. */
+function IosPicker(props: IOSNativeProps): ReactElement {
+  const [value, setValue] = useState(props.value);
+  return (
+    <DateTimePicker
+      {...props}
+      display={props.mode === "date" ? "inline" : "spinner"}
+      value={value}
+      onValueChange={(event, instant) => {
+        setValue(instant);
+        props.onValueChange?.(event, instant);
+      }}
+      testID="date-time-picker"
+    />
+  );
+}
+
+/** The platform's picker: a dialog on Android, and a calendar or wheels in a sheet on iOS. */
 export function NativeDateTimeInput({
   mode,
   label,
@@ -36,9 +59,9 @@ export function NativeDateTimeInput({
   displayText,
   maximumDate = LIMITS.lastDate,
   onChange,
+  presentPicker,
   children,
 }: DateTimeInputProps): ReactElement {
-  const [isExpanded, setIsExpanded] = useState(false);
   const isDate = mode === "date";
   const emitChange = (instant: Date): void =>
     onChange(isDate ? toCalendarDate(instant) : toLocalDateTime(instant).slice(11));
@@ -57,19 +80,20 @@ export function NativeDateTimeInput({
   const openPicker = (): void => {
     Keyboard.dismiss();
     if (Platform.OS === "android") return DateTimePickerAndroid.open(pickerProps);
-    // The inline picker emits no event for the value that it opens on.
+    // The iOS picker emits no event for the value that it opens on.
     if (value === "") emitChange(pickerProps.value);
-    setIsExpanded(value === "" || !isExpanded);
+    presentPicker(<IosPicker {...pickerProps} />);
   };
 
   return (
-    <>
-      <Pressable role="button" aria-label={label} aria-valuetext={displayText} onPress={openPicker}>
-        {children}
-      </Pressable>
-      {isExpanded && value !== "" && (
-        <DateTimePicker {...pickerProps} display={isDate ? "inline" : "spinner"} />
-      )}
-    </>
+    <Pressable
+      role="button"
+      aria-label={label}
+      aria-valuetext={displayText}
+      onPress={openPicker}
+      style={({ pressed }) => pressed && PRESSED_STYLE}
+    >
+      {children}
+    </Pressable>
   );
 }

@@ -1,3 +1,5 @@
+import { Platform } from "react-native";
+
 import * as Haptics from "expo-haptics";
 
 const HAPTIC_EFFECTS = {
@@ -5,6 +7,11 @@ const HAPTIC_EFFECTS = {
   selection: () => Haptics.selectionAsync(),
   success: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
   error: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error),
+  // Android implements the effects above with the vibrator, which is too coarse for every tap.
+  ...(Platform.OS === "android" && {
+    press: () => Haptics.performAndroidHapticsAsync(Haptics.AndroidHaptics.Virtual_Key),
+    selection: () => Haptics.performAndroidHapticsAsync(Haptics.AndroidHaptics.Clock_Tick),
+  }),
 };
 
 export type HapticKind = keyof typeof HAPTIC_EFFECTS;

@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { Bird } from "@/components/bird/bird";
-import { setAnnouncementsMuted } from "@/components/feedback/overlays";
+import { setAnnouncementsMuted } from "@/components/feedback/announcements";
 import { usePinLock } from "@/features/pin-lock/hooks/use-pin-lock";
 import { LockScreen } from "@/features/pin-lock/screens/lock-screen";
 import { logError } from "@/lib/log-error";
