@@ -17,6 +17,7 @@ export function addMemberReminders(store: AccountStore): Promise<void> {
         obligationId,
         userId,
         nextDueDate: (item.summary.alertFigures ?? item.summary).nextDue?.date,
+        terms: item.obligation,
         preferences: profile,
         currentTime: store.services.getCurrentTime(),
       });

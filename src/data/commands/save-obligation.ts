@@ -54,6 +54,7 @@ function buildReminders(
   const commonInput = {
     obligationId: obligation.id,
     userId,
+    terms: obligation,
     nextDueDate: computeLedger(obligation, rows, today).nextDue?.date,
     currentTime: store.services.getCurrentTime(),
   };

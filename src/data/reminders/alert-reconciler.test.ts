@@ -50,6 +50,20 @@ describe("alert content", () => {
     ]);
   });
 
+  it.each([
+    [2_400, "₱504 is due today, Nov 1."],
+    [400, "₱524 has been due since Oct 15."],
+  ])("asks for a loan's whole balance at maturity, after %i paid", async (amount, expectedBody) => {
+    const loan = { ...bill, type: "monthly_interest", interestRatePct: 5, endDate: "2026-11-01" };
+    const { scheduler, commitAndReconcile } = await openDevice();
+    await commitAndReconcile({ obligations: [loan], payments: [{ ...billPayment, amount }] });
+    const fireAt = new Date("2026-11-01T09:00").getTime();
+    expect(scheduler.pending.get(`${loan.id}@${fireAt}`)).toMatchObject({
+      body: expectedBody,
+      subject: { dueDate: "2026-11-15" },
+    });
+  });
+
   it("includes the dues that have accumulated by the alert's date", async () => {
     const { scheduler } = await openReminderDevice(BILL_RECORDS, "2026-11-10T10:00");
     expect(listBodies(scheduler)).toEqual([

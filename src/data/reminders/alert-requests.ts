@@ -1,4 +1,5 @@
 import { type CalendarDate, fromEpochDay, toEpochDay } from "@/domain/calendar-date";
+import { getDeadline } from "@/domain/ledger/terms";
 import { formatAmount } from "@/domain/money";
 import type { PlannedAlert, SummaryAlert } from "@/domain/reminders/alert-planner";
 import type { DueAlert } from "@/domain/reminders/due-alerts";
@@ -68,8 +69,10 @@ export function createRequestBuilder(
     const { id: obligationId, name, balanceType } = item.obligation;
     const alertDate = fromEpochDay(epochDay);
     const { amount, lastDueDate } = getAlertAmount(item, dueDate, alertDate);
-    const due = { balanceType, amount: hidesAmounts ? undefined : amount, dueDate, alertDate };
-    const textKey = `${balanceType}/${getDueTiming(due)}/${amount}/${dueDate}/${alertDate.slice(0, 4)}`;
+    const deadline = dueDate && getDeadline(item.obligation, dueDate);
+    const visibleAmount = hidesAmounts ? undefined : amount;
+    const due = { balanceType, amount: visibleAmount, dueDate: deadline, alertDate };
+    const textKey = `${balanceType}/${getDueTiming(due)}/${amount}/${deadline}/${alertDate.slice(0, 4)}`;
     return {
       id: `${obligationId}@${fireAt}`,
       fireAt,

@@ -1,3 +1,4 @@
+import type { CalendarDate } from "@/domain/calendar-date";
 import { LIMITS } from "@/domain/limits";
 import { type Centavos, scaleAmount } from "@/domain/money";
 import {
@@ -5,6 +6,7 @@ import {
   type Schedule,
   countDatesThrough,
   createSchedule,
+  findIndexOnOrAfter,
 } from "@/domain/schedule";
 import type { Frequency } from "@/domain/schemas/obligation";
 
@@ -31,6 +33,19 @@ export function countPeriodsPerYear(terms: LedgerTerms): number {
 /** Returns the length of an open-ended schedule: its dates within the supported range. */
 export function countSupportedDues(schedule: Schedule): number {
   return countDatesThrough(schedule, LIMITS.lastDate);
+}
+
+/** Returns the date of the due that is a loan's whole balance: the first on or after its maturity. */
+export function findMaturityDueDate(terms: LedgerTerms): CalendarDate | undefined {
+  if (terms.type !== "monthly_interest" || !terms.endDate) return undefined;
+  const schedule = getDueSchedule(terms);
+  return schedule?.getDate(findIndexOnOrAfter(schedule, terms.endDate));
+}
+
+/** Returns the last day to pay the due on `dueDate`, which is earlier for a maturity between two dues. */
+export function getDeadline(terms: LedgerTerms, dueDate: CalendarDate): CalendarDate {
+  const { endDate } = terms;
+  return endDate && endDate < dueDate && findMaturityDueDate(terms) === dueDate ? endDate : dueDate;
 }
 
 function findChangedTerm(

@@ -1,5 +1,6 @@
 import { addDays } from "@/domain/calendar-date";
 import type { ObligationItem } from "@/domain/ledger/summary";
+import { getDeadline } from "@/domain/ledger/terms";
 
 import { type ReminderRule, isAnchorScheduled } from "./series";
 import { getAlertFigures } from "./unpaid-dues";
@@ -16,7 +17,8 @@ export function anchorRule(rule: ReminderRule, item: ObligationItem): ReminderRu
 export function advanceRule(rule: ReminderRule, item: ObligationItem): ReminderRule {
   const dueDate = getAlertFigures(item).nextDue?.date;
   if (!dueDate || dueDate === rule.anchorDueDate) return rule;
-  const startTime = addDays(dueDate, -rule.leadDays) + rule.firstAt.slice(10);
+  const deadline = getDeadline(item.obligation, dueDate);
+  const startTime = addDays(deadline, -rule.leadDays) + rule.firstAt.slice(10);
   const keepsFirstAlert =
     rule.firstAt > startTime && isAnchorScheduled(rule, item) && dueDate > rule.anchorDueDate!;
   return { ...rule, anchorDueDate: dueDate, firstAt: keepsFirstAlert ? rule.firstAt : startTime };

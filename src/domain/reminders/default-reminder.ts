@@ -5,6 +5,8 @@ import {
   toCalendarDate,
   toLocalDateTime,
 } from "@/domain/calendar-date";
+import { getDeadline } from "@/domain/ledger/terms";
+import type { LedgerTerms } from "@/domain/ledger/types";
 import type { Draft } from "@/domain/schemas/fields";
 import type { Reminder } from "@/domain/schemas/reminder";
 import type { Preferences } from "@/domain/schemas/user-profile";
@@ -14,6 +16,8 @@ import { MILLISECONDS_PER_HOUR } from "./wall-clock";
 interface FirstAlertInput {
   /** The date of the obligation's `nextDue`; absent for an undated debt. */
   nextDueDate: CalendarDate | undefined;
+  /** Lets a loan's maturity precede `nextDueDate`. */
+  terms?: LedgerTerms;
   preferences: Pick<Preferences, "reminderTime" | "reminderLeadDays">;
   currentTime: number;
 }
@@ -21,6 +25,7 @@ interface FirstAlertInput {
 /** Returns the default `firstAt`, which is always after `currentTime`. */
 export function proposeFirstAlert({
   nextDueDate,
+  terms,
   preferences: { reminderTime, reminderLeadDays },
   currentTime,
 }: FirstAlertInput): LocalDateTime {
@@ -30,9 +35,10 @@ export function proposeFirstAlert({
     `${addDays(date, dayOffset)}T${reminderTime}`;
   if (!nextDueDate) return getAlertTime(today, 7);
 
-  const leadAlertTime = getAlertTime(nextDueDate, -reminderLeadDays);
+  const deadline = terms ? getDeadline(terms, nextDueDate) : nextDueDate;
+  const leadAlertTime = getAlertTime(deadline, -reminderLeadDays);
   if (leadAlertTime > now) return leadAlertTime;
-  if (nextDueDate === today) return toLocalDateTime(currentTime + MILLISECONDS_PER_HOUR);
+  if (deadline === today) return toLocalDateTime(currentTime + MILLISECONDS_PER_HOUR);
   return getAlertTime(today, getAlertTime(today, 0) > now ? 0 : 1);
 }
 

@@ -10,6 +10,7 @@ import { createAlertLister } from "./due-alerts";
 
 const ANCHOR = { firstAt: "2027-01-13T09:00", anchorDueDate: "2027-01-15" };
 const FEBRUARY_ANCHOR = { firstAt: "2027-02-13T09:00", anchorDueDate: "2027-02-15" };
+const PAWN_LOAN = { type: "monthly_interest", interestRatePct: 3, endDate: "2027-02-01" };
 const UNDATED = { type: "one_time", dueDate: undefined };
 const ONCE = { repeat: "none", untilPaid: false };
 
@@ -59,6 +60,10 @@ const SERIES_CASES = [
     "01-13T09:00 02-13T09:00 03-13T09:00 04-13T09:00"],
   ["follows a date added to an undated debt", { terms: { type: "one_time", dueDate: "2027-01-10" }, rule: { anchorDueDate: undefined } },
     "01-08T09:00 01-09T09:00 01-10T09:00 01-11T09:00"],
+  ["starts before a maturity between two dues", { terms: PAWN_LOAN, paidAmount: 3_000 },
+    "01-30T09:00 01-31T09:00 02-01T09:00 02-02T09:00"],
+  ["alerts once for the interest and once for that maturity", { terms: PAWN_LOAN, rule: ONCE },
+    "01-13T09:00 01-30T09:00"],
   ["runs only the oldest unpaid due's series", { rule: { repeat: "weekly" }, now: "2027-02-09T10:00" },
     "02-10T09:00 02-17T09:00 02-24T09:00 03-03T09:00"],
   ["alerts once for each due of a daily bill", { terms: { frequency: "daily" }, rule: ONCE },
@@ -108,6 +113,8 @@ describe("a reminder's series", () => {
 });
 
 describe("proposeFirstAlert", () => {
+  const preferences = { reminderTime: "09:00", reminderLeadDays: 2 };
+
   it.each([
     ["2027-01-15", "2027-01-07T10:00", "2027-01-13T09:00"],
     ["2027-01-08", "2027-01-07T10:00", "2027-01-08T09:00"],
@@ -116,8 +123,13 @@ describe("proposeFirstAlert", () => {
     ["2027-01-01", "2027-01-07T09:00", "2027-01-08T09:00"],
     [undefined, "2027-01-07T10:00", "2027-01-14T09:00"],
   ])("for a due on %s at %s returns %s", (nextDueDate, now, expectedTime) => {
-    const preferences = { reminderTime: "09:00", reminderLeadDays: 2 };
     const currentTime = new Date(now).getTime();
     expect(proposeFirstAlert({ nextDueDate, preferences, currentTime })).toBe(expectedTime);
+  });
+
+  it("counts the lead from a maturity that precedes the next due", () => {
+    const { item, currentTime } = buildCase({ terms: PAWN_LOAN });
+    const input = { nextDueDate: "2027-02-15", terms: item.obligation, preferences, currentTime };
+    expect(proposeFirstAlert(input)).toBe("2027-01-30T09:00");
   });
 });

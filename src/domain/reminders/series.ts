@@ -1,6 +1,7 @@
 import type { CalendarDate } from "@/domain/calendar-date";
 import { listDues } from "@/domain/ledger/list-dues";
 import type { ObligationItem } from "@/domain/ledger/summary";
+import { getDeadline } from "@/domain/ledger/terms";
 import { createSchedule, findIndexOnOrAfter } from "@/domain/schedule";
 import type { Reminder } from "@/domain/schemas/reminder";
 
@@ -55,12 +56,13 @@ function listSeries(rule: ReminderRule, item: ObligationItem, fromMinute: WallMi
   if (!nextDue) return [{ startMinute: firstMinute, endMinute: Infinity, leadMinute: 0 }];
 
   const buildSeries = ({ date: dueDate }: { date: CalendarDate }): Series => {
-    const dueMinute = getDayStartMinute(dueDate);
-    const leadMinute = dueMinute - leadDays * MINUTES_PER_DAY + (firstMinute % MINUTES_PER_DAY);
+    const deadlineMinute = getDayStartMinute(getDeadline(item.obligation, dueDate));
+    const leadMinute =
+      deadlineMinute - leadDays * MINUTES_PER_DAY + (firstMinute % MINUTES_PER_DAY);
     return {
       dueDate,
       startMinute: dueDate === anchorDueDate ? firstMinute : leadMinute,
-      endMinute: untilPaid ? Infinity : dueMinute + MINUTES_PER_DAY,
+      endMinute: untilPaid ? Infinity : getDayStartMinute(dueDate) + MINUTES_PER_DAY,
       leadMinute,
     };
   };

@@ -1,7 +1,7 @@
 import type { CalendarDate } from "@/domain/calendar-date";
 import { countDues, sumUnpaidDues } from "@/domain/ledger/due-runs";
 import type { ObligationItem } from "@/domain/ledger/summary";
-import { getDueSchedule } from "@/domain/ledger/terms";
+import { findMaturityDueDate, getDueSchedule } from "@/domain/ledger/terms";
 import type { LedgerFigures } from "@/domain/ledger/types";
 import type { Centavos } from "@/domain/money";
 import { countDatesThrough } from "@/domain/schedule";
@@ -27,9 +27,10 @@ export function getAlertAmount(
   const { remainingAmount, dueRuns } = getAlertFigures(item);
   const schedule = getDueSchedule(item.obligation);
   if (!schedule || !dueDate) return { amount: remainingAmount };
-  const dueCount = Math.min(
-    countDatesThrough(schedule, alertDate > dueDate ? alertDate : dueDate),
-    countDues(dueRuns),
-  );
+  let throughDate = alertDate > dueDate ? alertDate : dueDate;
+  const { endDate } = item.obligation;
+  const maturityDueDate = endDate && endDate <= throughDate && findMaturityDueDate(item.obligation);
+  if (maturityDueDate && maturityDueDate > throughDate) throughDate = maturityDueDate;
+  const dueCount = Math.min(countDatesThrough(schedule, throughDate), countDues(dueRuns));
   return { amount: sumUnpaidDues(dueRuns, dueCount), lastDueDate: schedule.getDate(dueCount - 1) };
 }

@@ -137,7 +137,7 @@ export const obligationForm = {
     maturityDate: "Optional. The day the whole balance is due.",
     maturityDate_sangla: "The day to redeem (tubos) or renew, from your pawn ticket.",
     maturityMismatch:
-      "The whole balance will show as due on {{date}}. To have it due on this date, use the same due day.",
+      "Your reminders will ask for the whole balance by this date. The schedule lists it on the next due day, {{date}}.",
   },
   types: {
     one_time: "One-time",

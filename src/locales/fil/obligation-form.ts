@@ -137,7 +137,7 @@ export const obligationForm: Translation<"obligationForm"> = {
     maturityDate: "Opsyonal. Ang araw na due na ang buong balanse.",
     maturityDate_sangla: "Ang araw ng pagtubos o pag-renew, ayon sa papel mo.",
     maturityMismatch:
-      "Sa {{date}} lalabas na due ang buong balanse. Para sa petsang ito mismo, itugma ang araw ng due.",
+      "Ipapaalala ang buong balanse bago ang petsang ito. Sa iskedyul, nakalista ito sa susunod na araw ng due, {{date}}.",
   },
   types: {
     one_time: "Isang beses",

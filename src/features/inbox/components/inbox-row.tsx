@@ -11,6 +11,7 @@ import { Row } from "@/components/ui/stack";
 import { markInboxRead } from "@/data/commands/update-inbox";
 import { useAccount, useObligationItem, useToday } from "@/data/hooks/use-account";
 import { toLocalDateTime } from "@/domain/calendar-date";
+import { getDeadline } from "@/domain/ledger/terms";
 import { hasUnpaidDue } from "@/domain/reminders/unpaid-dues";
 import type { InboxEntry } from "@/domain/schemas/notice";
 import { ENTRY_KINDS } from "@/features/inbox/lib/entry-kinds";
@@ -24,11 +25,17 @@ export const InboxRow = memo(function InboxRow({ entry }: { entry: InboxEntry })
   const today = useToday();
   const item = useObligationItem(entry.obligationId);
   const { icon, tone, route } = ENTRY_KINDS[entry.kind];
-  const { title, body } = describeNotice(entry, {
-    today,
-    balanceType: item?.obligation.balanceType,
-  });
-  const isSettled = entry.kind === "reminder" && !(item && hasUnpaidDue(item, entry.date));
+  const isReminder = entry.kind === "reminder";
+  const date =
+    isReminder && item && entry.date ? getDeadline(item.obligation, entry.date) : entry.date;
+  const { title, body } = describeNotice(
+    { ...entry, date },
+    {
+      today,
+      balanceType: item?.obligation.balanceType,
+    },
+  );
+  const isSettled = isReminder && !(item && hasUnpaidDue(item, entry.date));
 
   const openEntry = (): void => {
     markInboxRead(store, ({ id }) => id === entry.id).catch(showSaveError);

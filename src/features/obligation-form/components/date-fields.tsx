@@ -9,7 +9,7 @@ import { Banner } from "@/components/ui/banner";
 import { PillGroup } from "@/components/ui/pills";
 import { Column } from "@/components/ui/stack";
 import { useToday } from "@/data/hooks/use-account";
-import { getDueSchedule } from "@/domain/ledger/terms";
+import { findMaturityDueDate, getDueSchedule } from "@/domain/ledger/terms";
 import { findIndexOnOrAfter } from "@/domain/schedule";
 import { getDueMode, listDueModes } from "@/features/obligation-form/lib/form-values";
 import { formatDate } from "@/lib/format-date";
@@ -65,8 +65,7 @@ export function EndDateField({ model: { form, values, preview } }: FieldProps): 
   const today = useToday();
   const meaning = values.type === "monthly_interest" ? "maturityDate" : "endDate";
   const schedule = meaning === "maturityDate" && preview ? getDueSchedule(preview.terms) : null;
-  const finalDueDate =
-    values.endDate && schedule?.getDate(findIndexOnOrAfter(schedule, values.endDate));
+  const finalDueDate = preview && findMaturityDueDate(preview.terms);
   return (
     <DateTimeField
       control={form.control}

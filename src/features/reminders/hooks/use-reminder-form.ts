@@ -44,6 +44,7 @@ export function useReminderForm(item: ObligationItem, savedReminder?: Reminder):
         obligationId: item.obligation.id,
         userId,
         nextDueDate,
+        terms: item.obligation,
         preferences: store.getState().profile,
         currentTime: services.getCurrentTime(),
       }),
@@ -72,6 +73,7 @@ export function useReminderForm(item: ObligationItem, savedReminder?: Reminder):
     const proposeAlert = (reminderLeadDays: number): string[] =>
       proposeFirstAlert({
         nextDueDate,
+        terms: item.obligation,
         preferences: { reminderTime: values.time, reminderLeadDays },
         currentTime: services.getCurrentTime(),
       }).split("T");
