@@ -17,14 +17,7 @@ export type EntryTiming = Pick<BudgetEntry, "startDate" | "frequency" | "dueDay"
 
 /** Returns the dates of a repeating entry, ignoring `endDate`, or null when it occurs once. */
 export function getEntrySchedule({ startDate, frequency, dueDay }: EntryTiming): Schedule | null {
-  if (frequency === "once") return null;
-  const schedule = createSchedule(startDate, frequency, dueDay);
-  if (frequency !== "semi_monthly" || schedule.getDate(0) <= startDate) return schedule;
-  // `startDate` is the earlier day of the pair and `dueDay` the later: only 31 denotes month end.
-  return {
-    getDate: (index) => schedule.getDate(index - 1),
-    estimateIndex: (date) => schedule.estimateIndex(date) + 1,
-  };
+  return frequency === "once" ? null : createSchedule(startDate, frequency, dueDay);
 }
 
 /** Returns the latest date on or before `today` of a schedule that falls on `dueDay`. */

@@ -1,7 +1,7 @@
 import * as fc from "fast-check";
 import { describe, expect, it } from "vitest";
 
-import { addDays, getDateInMonth, getMonthIndex } from "@/domain/calendar-date";
+import { addDays } from "@/domain/calendar-date";
 import { createSchedule } from "@/domain/schedule";
 import { FREQUENCIES } from "@/domain/schemas/obligation";
 
@@ -31,12 +31,9 @@ describe("shiftAnchor", () => {
         fc.nat(30),
         fc.nat(800).map((dayCount) => addDays("2027-01-01", dayCount)),
         (terms, dueIndex, targetDate) => {
-          const isOddHalf = terms.frequency === "semi_monthly" && dueIndex % 2 === 1;
           const { dueDate, dueDay } = shiftAnchor(terms, dueIndex, targetDate);
-          expect(dueDate).toBe(getDateInMonth(getMonthIndex(dueDate), dueDay));
-          expect(createSchedule(dueDate, terms.frequency, dueDay).getDate(dueIndex)).toBe(
-            isOddHalf ? targetDate.replace(/31$/, "30") : targetDate,
-          );
+          const schedule = createSchedule(dueDate, terms.frequency, dueDay);
+          expect([schedule.getDate(0), schedule.getDate(dueIndex)]).toEqual([dueDate, targetDate]);
         },
       ),
       { numRuns: 2_000 },

@@ -6,7 +6,7 @@ import {
   getDayOfMonth,
   getMonthIndex,
 } from "@/domain/calendar-date";
-import { createSchedule } from "@/domain/schedule";
+import { createSchedule, getSemiMonthlyDays } from "@/domain/schedule";
 import type { Obligation } from "@/domain/schemas/obligation";
 
 import type { DueInput } from "./obligation-input";
@@ -27,15 +27,41 @@ export function createAnchor({ dueDay, dueDate }: DueInput, fromDate: CalendarDa
   return { dueDate, dueDay: dueDate ? getDayOfMonth(dueDate) : undefined };
 }
 
-/**
- * Returns the anchor that puts due `dueIndex` on `targetDate`. No semi-monthly anchor puts an odd
- * index on the 31st, so that due falls on the 30th.
- */
+/** Returns the semi-monthly anchor in `monthIndex` on the earlier day of the pair that has `dayOfMonth`. */
+export function createFirstHalfAnchor(monthIndex: number, dayOfMonth: number): DueAnchor {
+  const { earlyDay, lateDay } = getSemiMonthlyDays(dayOfMonth);
+  return {
+    dueDate: getDateInMonth(monthIndex, earlyDay),
+    dueDay: lateDay === 31 ? lateDay : earlyDay,
+  };
+}
+
+function shiftSemiMonthlyAnchor(
+  dueIndex: number,
+  targetDate: CalendarDate,
+  previousDay: number = getDayOfMonth(targetDate),
+): DueAnchor {
+  const targetMonth = getMonthIndex(targetDate);
+  const targetDay = getDayOfMonth(targetDate);
+  const isPreviousPair = Object.values(getSemiMonthlyDays(previousDay)).some(
+    (day) => getDateInMonth(targetMonth, day) === targetDate,
+  );
+  const { lateDay } = getSemiMonthlyDays(isPreviousPair ? previousDay : targetDay);
+  const halfMonthIndex = targetMonth * 2 + Number(targetDay > 15) - dueIndex;
+  const monthIndex = Math.floor(halfMonthIndex / 2);
+  return halfMonthIndex % 2 === 0
+    ? createFirstHalfAnchor(monthIndex, lateDay)
+    : { dueDate: getDateInMonth(monthIndex, lateDay), dueDay: lateDay };
+}
+
+/** Returns the anchor that puts due `dueIndex` on `targetDate`. */
 export function shiftAnchor(
   { frequency, dueDay: previousDay }: Pick<Obligation, "frequency" | "dueDay">,
   dueIndex: number,
   targetDate: CalendarDate,
 ): DueAnchor {
+  if (frequency === "semi_monthly")
+    return shiftSemiMonthlyAnchor(dueIndex, targetDate, previousDay);
   if (frequency === "daily" || frequency === "weekly") {
     const offsetDate = createSchedule(targetDate, frequency).getDate(dueIndex);
     const dueDate = addDays(targetDate, countDaysBetween(offsetDate, targetDate));
@@ -43,12 +69,11 @@ export function shiftAnchor(
   }
 
   const targetMonth = getMonthIndex(targetDate);
-  let dueDay = getDayOfMonth(targetDate);
-  if (frequency === "semi_monthly" && dueIndex % 2 === 1)
-    dueDay = dueDay <= 15 ? dueDay + 15 : Math.min(dueDay - 15, 15);
   // A month-end schedule stays one when it moves to the last day of a shorter month.
-  else if (previousDay && getDateInMonth(targetMonth, previousDay) === targetDate)
-    dueDay = previousDay;
+  const dueDay =
+    previousDay && getDateInMonth(targetMonth, previousDay) === targetDate
+      ? previousDay
+      : getDayOfMonth(targetDate);
   const offsetDate = createSchedule(targetDate, frequency, dueDay).getDate(dueIndex);
   const monthCount = getMonthIndex(offsetDate) - targetMonth;
   return { dueDate: getDateInMonth(targetMonth - monthCount, dueDay), dueDay };

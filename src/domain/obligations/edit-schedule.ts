@@ -1,8 +1,19 @@
-import { type CalendarDate, getDateInMonth, getMonthIndex } from "@/domain/calendar-date";
+import {
+  type CalendarDate,
+  getDateInMonth,
+  getDayOfMonth,
+  getMonthIndex,
+} from "@/domain/calendar-date";
 import type { LedgerRow } from "@/domain/ledger/types";
 import type { Obligation } from "@/domain/schemas/obligation";
 
-import { type DueAnchor, createAnchor, findNextOccurrence, shiftAnchor } from "./due-anchor";
+import {
+  type DueAnchor,
+  createAnchor,
+  createFirstHalfAnchor,
+  findNextOccurrence,
+  shiftAnchor,
+} from "./due-anchor";
 import { type ObligationEdit, findNextDueIndex, isDueEdited } from "./edit-baseline";
 
 /** Returns the first `dueDay` from the month of `replacedDate` on that is not newly in the past. */
@@ -18,12 +29,16 @@ export function findReplacementDate(
 
 /** Keeps the first due in its month, unless nothing has happened and it is its day's next occurrence. */
 function changeDueDay(
-  { dueDate }: Obligation,
+  { dueDate, frequency }: Obligation,
   previousDay: number | undefined,
   dueDay: number,
   hasRows: boolean,
   today: CalendarDate,
 ): DueAnchor {
+  // Moving the second day of the pair to or from the 31st must not drop the first due, on the 15th.
+  const isMonthEndChange = dueDay > 15 && (dueDay === 31 || previousDay === 31);
+  if (frequency === "semi_monthly" && dueDate && getDayOfMonth(dueDate) === 15 && isMonthEndChange)
+    return createFirstHalfAnchor(getMonthIndex(dueDate), dueDay);
   if (!dueDate || !previousDay || (!hasRows && dueDate === findNextOccurrence(previousDay, today)))
     return createAnchor({ dueDay }, today);
   return { dueDate: getDateInMonth(getMonthIndex(dueDate), dueDay), dueDay };

@@ -109,6 +109,24 @@ describe("moving the next due", () => {
   });
 });
 
+describe("a bill due on the 15th and the 30th", () => {
+  const bill = { ...BILL, frequency: "semi_monthly", dueDate: "2026-12-15", dueDay: 15 };
+
+  it.each([
+    [{ dueDate: "2027-01-31" }, { dueDate: "2027-01-30" }],
+    [{ dueDay: 31 }, { dueDay: 30 }],
+  ])("moves to the 31st with %j and back with %j, losing no due", (changes, inverseChanges) => {
+    const { obligation, ledger } = applyEdit(bill, THREE_MONTHS_PAID, changes);
+    expect(ledger.nextDue).toEqual({ date: "2027-01-31", amount: 500_000 });
+    expect(applyEdit(obligation, THREE_MONTHS_PAID, inverseChanges).obligation).toEqual(bill);
+  });
+
+  it("keeps its days when a due moves to the end of February", () => {
+    const { obligation } = applyEdit(bill, THREE_MONTHS_PAID, { dueDate: "2027-02-28" });
+    expect(obligation).toMatchObject({ dueDate: "2027-01-15", dueDay: 15 });
+  });
+});
+
 describe("a new amount or rate", () => {
   it("starts at the first unpaid due on or after today, and leaves arrears", () => {
     expect(applyEdit(BILL, buildRows(1_000_000), { startBalance: 550_000 })).toMatchObject({

@@ -4,7 +4,7 @@ import { findFinalDueDate, listDues } from "@/domain/ledger/list-dues";
 import { getBillAmount, getRegularInstallment, getScheduledPayment } from "@/domain/ledger/terms";
 import type { Due, LedgerFigures, LedgerTerms } from "@/domain/ledger/types";
 import { formatAmount, formatCount } from "@/domain/money";
-import { createSchedule } from "@/domain/schedule";
+import { getSemiMonthlyDays } from "@/domain/schedule";
 import {
   formatDate,
   formatDayOfMonth,
@@ -16,22 +16,17 @@ import { i18n } from "@/lib/i18n";
 
 import type { Outcome } from "./predict-outcome";
 
-/** July and August both have 31 days, so a schedule that starts here is not clamped. */
-const UNCLAMPED_START_DATE = "2000-07-01";
-
 const t = i18n.getFixedT(null, "obligationForm", "preview");
 
 function describeCadence({ type, frequency, dueDate = "", dueDay }: LedgerTerms): string {
   const cadence = type === "monthly_interest" ? "monthly" : (frequency ?? "monthly");
   const day = dueDay ?? getDayOfMonth(dueDate);
-  const pairedDay = getDayOfMonth(
-    createSchedule(UNCLAMPED_START_DATE, "semi_monthly", day).getDate(1),
-  );
+  const { earlyDay, lateDay } = getSemiMonthlyDays(day);
   return t(`cadence.${cadence}`, {
     weekday: getDateNames("weekdays")[getWeekday(dueDate)]!,
     day: formatDayOfMonth(day),
-    earlyDay: formatDayOfMonth(Math.min(day, pairedDay)),
-    lateDay: formatDayOfMonth(Math.max(day, pairedDay)),
+    earlyDay: formatDayOfMonth(earlyDay),
+    lateDay: formatDayOfMonth(lateDay),
   });
 }
 
