@@ -9,6 +9,7 @@ import type { ObligationEdit } from "@/domain/obligations/edit-baseline";
 import type { ObligationInput } from "@/domain/obligations/obligation-input";
 import { planEdit } from "@/domain/obligations/plan-edit";
 import type { BillSplit, TransferRow } from "@/domain/obligations/split-bill";
+import { getTransferId } from "@/domain/payments/row-ids";
 import { buildDefaultReminder } from "@/domain/reminders/default-reminder";
 import type { Draft } from "@/domain/schemas/fields";
 import type { Obligation } from "@/domain/schemas/obligation";
@@ -78,7 +79,7 @@ function buildSplitChanges(store: AccountStore, split: BillSplit, options: SaveO
   const successor = buildObligation(store, split.successor, options.newId);
   const buildRow = (row: TransferRow, obligationId: string): Payment => ({
     ...row,
-    id: `${successor.id}-transfer-${row.kind}`,
+    id: getTransferId(successor.id, row.kind),
     obligationId,
     obligationOwnerId: successor.ownerId,
     recordedBy: successor.ownerId,

@@ -8,14 +8,18 @@ import {
   getMonth,
   getMonthIndex,
 } from "@/domain/calendar-date";
-import { listDues } from "@/domain/ledger/list-dues";
+import { type DueFilter, listDues } from "@/domain/ledger/list-dues";
+import { listEffectiveRows } from "@/domain/ledger/rows";
+import type { ObligationItem } from "@/domain/ledger/summary";
+import { computeWaivedAmounts } from "@/domain/ledger/waived-amounts";
 import type { Centavos } from "@/domain/money";
+import { getTransferId } from "@/domain/payments/row-ids";
 import { isOwnPayable } from "@/domain/totals";
 
-import type { AccountView } from "./account-view";
+import type { AccountView, HistoryLookup } from "./account-view";
 import { type DueEntry, compareDueEntries, groupUnpaidDues, sumDueEntries } from "./due-entries";
 
-export type DayMarker = "overdue" | "due" | "paid" | "payday";
+export type DayMarker = "overdue" | "due" | "paid" | "waived" | "payday";
 
 export interface CalendarDay {
   date: CalendarDate;
@@ -36,15 +40,46 @@ export function listDayMarkers(
   today: CalendarDate,
 ): DayMarker[] {
   const markers: DayMarker[] = [];
-  if (dues.some((due) => !due.isCovered)) markers.push(date < today ? "overdue" : "due");
-  if (dues.some((due) => due.isCovered)) markers.push("paid");
+  if (dues.some((due) => due.status === "unpaid")) markers.push(date < today ? "overdue" : "due");
+  if (dues.some((due) => due.status === "paid")) markers.push("paid");
+  // A day's cell has room for three markers.
+  else if (dues.some((due) => due.status === "waived")) markers.push("waived");
   if (incomes.length > 0) markers.push("payday");
   return markers;
+}
+
+function listDueEntries(
+  item: ObligationItem,
+  getHistory: HistoryLookup,
+  filter: DueFilter,
+): DueEntry[] {
+  const { obligation, summary } = item;
+  const dues = listDues(obligation, summary.dueRuns, filter);
+  const hasCoveredDue = dues.some((due) => due.unpaidAmount === 0);
+  // The waiver that a successor starts with is money that was paid in advance on the ended bill.
+  const advanceId = getTransferId(obligation.id, "waiver");
+  const rows = listEffectiveRows(hasCoveredDue ? getHistory(obligation.id).payments : []).map(
+    (row) => (row.id === advanceId ? { ...row, kind: "payment" as const } : row),
+  );
+  const waivedAmounts = computeWaivedAmounts(obligation, summary.dueRuns, rows);
+  return dues.map(({ index, date, amount, unpaidAmount }) => {
+    const paidAmount = amount - (waivedAmounts[index] ?? 0);
+    const status = unpaidAmount > 0 ? "unpaid" : paidAmount > 0 ? "paid" : "waived";
+    return {
+      item,
+      date,
+      lastDate: date,
+      dueCount: 1,
+      status,
+      amount: unpaidAmount || paidAmount || amount,
+    };
+  });
 }
 
 /** Places the income and the dues of every unarchived obligation on the days of `month`. */
 export function buildCalendarMonth(
   { items, budgetEntries, userId, today }: AccountView,
+  getHistory: HistoryLookup,
   month: CalendarMonth,
 ): CalendarMonthModel {
   const monthIndex = getMonthIndex(month);
@@ -65,21 +100,12 @@ export function buildCalendarMonth(
   let dueAmount = sumDueEntries(
     arrears.filter(({ item }) => isOwnPayable(item.obligation, userId)),
   );
-  activeItems.forEach((item) => {
-    const dues = listDues(item.obligation, item.summary.dueRuns, { fromDate, throughDate });
-    dues.forEach(({ date, amount, unpaidAmount }) => {
-      if (isOwnPayable(item.obligation, userId)) dueAmount += unpaidAmount;
-      const isCovered = unpaidAmount === 0;
-      getDay(date).dues.push({
-        item,
-        date,
-        lastDate: date,
-        dueCount: 1,
-        amount: isCovered ? amount : unpaidAmount,
-        isCovered,
-      });
-    });
-  });
+  activeItems.forEach((item) =>
+    listDueEntries(item, getHistory, { fromDate, throughDate }).forEach((due) => {
+      if (due.status === "unpaid" && isOwnPayable(item.obligation, userId)) dueAmount += due.amount;
+      getDay(due.date).dues.push(due);
+    }),
+  );
   days.forEach((day) => day.dues.sort(compareDueEntries));
 
   const incomeEntries = budgetEntries.filter((entry) => entry.kind === "income");

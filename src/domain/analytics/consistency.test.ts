@@ -92,7 +92,9 @@ describe("screen models", () => {
         );
 
         expect(budget.dueAmount).toBe(home.dueThisMonthAmount);
-        expect(buildCalendarMonth(account, month).dueAmount).toBe(home.dueThisMonthAmount);
+        expect(buildCalendarMonth(account, account.getHistory, month).dueAmount).toBe(
+          home.dueThisMonthAmount,
+        );
         expect(analytics).toMatchObject({
           incomeAmount: budget.incomeAmount,
           expenseAmount: budget.expenseAmount,

@@ -12,9 +12,10 @@ export interface DueEntry {
   date: CalendarDate;
   lastDate: CalendarDate;
   dueCount: number;
-  /** The unpaid part or, when `isCovered`, the full amount. */
+  /** `waived`: covered without any payment. */
+  status: "unpaid" | "paid" | "waived";
+  /** The part of the dues that has that `status`. */
   amount: Centavos;
-  isCovered: boolean;
 }
 
 export function listOwnPayables(
@@ -53,7 +54,7 @@ export function groupUnpaidDues(
       lastDate: dues[dues.length - 1]!.date,
       dueCount: dues.length,
       amount: dues.reduce((sum, due) => sum + due.unpaidAmount, 0),
-      isCovered: false,
+      status: "unpaid",
     });
   });
   return entries.sort(compareDueEntries);

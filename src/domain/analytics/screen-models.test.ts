@@ -34,7 +34,11 @@ const buildAnalytics = (account, month = "2027-01") =>
 
 describe("buildCalendarMonth", () => {
   it("marks days and carries arrears into the current month", () => {
-    const { days, arrears, dueAmount } = buildCalendarMonth(household, "2027-01");
+    const { days, arrears, dueAmount } = buildCalendarMonth(
+      household,
+      household.getHistory,
+      "2027-01",
+    );
     const markedDays = days
       .map((day) => [day.date, listDayMarkers(day, household.today)])
       .filter(([, markers]) => markers.length > 0);
@@ -46,8 +50,32 @@ describe("buildCalendarMonth", () => {
     expect(dueAmount).toBe(100_000);
   });
 
+  const rent = { ...bill, dueDate: "2026-12-05" };
+  const loan = { ...rent, type: "monthly_interest", interestRatePct: 10 };
+  const buildWaiver = (amount, fields = {}) => ({ kind: "waiver", amount, ...fields });
+  const december = { amount: 50_000, paidOn: "2026-12-05" };
+
+  // prettier-ignore
+  it.each([
+    ["a skipped due", rent, [december, buildWaiver(50_000)], "waived", 50_000],
+    ["the due after a skipped one", rent, [buildWaiver(50_000, december), { amount: 50_000 }], "paid", 50_000],
+    ["a bill lower than usual", rent, [december, { amount: 42_000 }, buildWaiver(8_000)], "paid", 42_000],
+    ["an advance from an ended bill", rent, [buildWaiver(100_000, { id: `${rent.id}-transfer-waiver` })], "paid", 50_000],
+    ["a forgiven instalment", plan, [buildWaiver(300_000)], "waived", 100_000],
+    ["forgiven interest", loan, [{ ...december, amount: 20_000 }, buildWaiver(5_000)], "waived", 5_000],
+  ])("tells payments from waivers for %s", (_title, obligation, rows, status, amount) => {
+    const payments = rows.map((row) => buildPayment(obligation, row));
+    const account = buildAccountView({ obligations: [obligation], payments });
+    const { days } = buildCalendarMonth(account, account.getHistory, "2027-01");
+    expect(days.flatMap((day) => day.dues)).toMatchObject([{ date: "2027-01-05", status, amount }]);
+  });
+
   it("shows only its own dues in another month", () => {
-    const { days, arrears, dueAmount } = buildCalendarMonth(household, "2027-02");
+    const { days, arrears, dueAmount } = buildCalendarMonth(
+      household,
+      household.getHistory,
+      "2027-02",
+    );
     expect([days.length, arrears.length, dueAmount]).toEqual([28, 0, 150_000]);
   });
 });

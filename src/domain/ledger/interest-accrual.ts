@@ -17,6 +17,8 @@ export interface InterestPeriod {
   /** Infinity from maturity on, where the due is whatever the balance is. */
   dueAmount: Centavos;
   coveredAmount: Centavos;
+  /** The part of `coveredAmount` that came from waivers. */
+  waivedAmount: Centavos;
 }
 
 /** Returns the interest and the due amount of due `dueIndex`, given a positive balance. */
@@ -80,7 +82,14 @@ export function accrueInterest(
       balance > 0
         ? priceDue(terms, dueIndex, isMature, baseAmount)
         : { interestAmount: 0, dueAmount: 0 };
-    periods.push({ date, baseAmount, interestAmount, dueAmount, coveredAmount: 0 });
+    periods.push({
+      date,
+      baseAmount,
+      interestAmount,
+      dueAmount,
+      coveredAmount: 0,
+      waivedAmount: 0,
+    });
     if (dueIndex < postedCount) balance += interestAmount;
   }
   coverPeriods(periods, sortedRows, closingRows);
@@ -110,6 +119,7 @@ function coverPeriods(
 
       const appliedAmount = Math.min(availableAmount, period.dueAmount - period.coveredAmount);
       period.coveredAmount += appliedAmount;
+      if (row.kind === "waiver") period.waivedAmount += appliedAmount;
       availableAmount -= appliedAmount;
       if (!isLater && closingRows.has(row)) period.dueAmount = period.coveredAmount;
       if (index === firstOpenIndex && period.coveredAmount === period.dueAmount) firstOpenIndex++;

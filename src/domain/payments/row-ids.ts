@@ -21,6 +21,11 @@ export function getDifferenceId(paymentId: string): string {
   return `${paymentId}_x`;
 }
 
+/** Returns the id of a row that moves a balance between an ended bill and its successor. */
+export function getTransferId(successorId: string, kind: Payment["kind"]): string {
+  return `${successorId}-transfer-${kind}`;
+}
+
 export function getVoidId(rowId: string): string {
   return `${rowId}_v`;
 }

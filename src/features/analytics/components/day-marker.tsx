@@ -16,6 +16,7 @@ const MARKER_ICONS: Record<DayMarker, { name: IconName; color: ColorName }> = {
   due: { name: "time-outline", color: "accent" },
   overdue: { name: "alert-circle", color: "danger" },
   paid: { name: "checkmark-circle", color: "success" },
+  waived: { name: "remove-circle-outline", color: "muted" },
   payday: { name: "wallet", color: "warning" },
 };
 

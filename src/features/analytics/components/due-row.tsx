@@ -16,8 +16,8 @@ import { formatDate, formatRelativeDue } from "@/lib/format-date";
 import { openObligation, openPaymentForm } from "@/lib/navigation";
 import type { Tone } from "@/styles/themes";
 
-function getDueTone({ date, isCovered }: DueEntry, today: CalendarDate): Tone | undefined {
-  if (isCovered) return "success";
+function getDueTone({ date, status }: DueEntry, today: CalendarDate): Tone | undefined {
+  if (status !== "unpaid") return status === "paid" ? "success" : undefined;
   if (date < today) return "danger";
   return isDueSoon(date, today) ? "warning" : undefined;
 }
@@ -34,13 +34,16 @@ export const DueRow = memo(function DueRow({
   const account = useAccount();
   const { userId } = account;
   const today = useToday();
-  const { item, date, lastDate, dueCount, isCovered } = due;
+  const { item, date, lastDate, dueCount, status } = due;
   const { obligation } = item;
   const tone = getDueTone(due, today);
+  const waivedLabelKey =
+    obligation.type === "recurring" ? "calendar.markers.waived" : "calendar.forgiven";
 
   const openDue = (): void => {
     closeSheet();
-    if (isCovered || getAccessRole(obligation, userId) === "viewer") openObligation(obligation.id);
+    if (status !== "unpaid" || getAccessRole(obligation, userId) === "viewer")
+      openObligation(obligation.id);
     else openPaymentForm(obligation.id, lastDate);
   };
 
@@ -56,7 +59,11 @@ export const DueRow = memo(function DueRow({
           : describeObligation(item, userId)
       }
       value={formatAmount(due.amount)}
-      detail={isCovered ? t("common:statuses.paid") : formatRelativeDue(date, today)}
+      detail={
+        status === "unpaid"
+          ? formatRelativeDue(date, today)
+          : t(status === "paid" ? "common:statuses.paid" : waivedLabelKey)
+      }
       detailColor={tone}
       onPress={openDue}
       onLongPress={() => showObligationActions(account, item)}

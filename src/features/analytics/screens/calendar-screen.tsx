@@ -5,11 +5,14 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { ListScreen } from "@/components/layout/list-screen";
+import { Screen } from "@/components/layout/screen";
+import { LoadingState } from "@/components/layout/screen-states";
 import { AppText } from "@/components/ui/app-text";
 import { Card } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
 import { Column } from "@/components/ui/stack";
 import { useToday } from "@/data/hooks/use-account";
+import { useAllHistories } from "@/data/hooks/use-history";
 import { buildCalendarMonth } from "@/domain/analytics/calendar-month";
 import { type CalendarDate, type CalendarMonth, getMonth } from "@/domain/calendar-date";
 import { formatAmount } from "@/domain/money";
@@ -58,14 +61,28 @@ export function CalendarScreen(): ReactElement {
   const account = useAccountView();
   const [month, setMonth] = useState(getMonth(account.today));
   const [selectedDate, setSelectedDate] = useState<CalendarDate>();
-  const model = useMemo(() => buildCalendarMonth(account, month), [account, month]);
-  const rows = useMemo(() => listCalendarRows(model, selectedDate), [model, selectedDate]);
+  const { value: getHistory, error } = useAllHistories();
+  const model = useMemo(
+    () => getHistory && buildCalendarMonth(account, getHistory, month),
+    [account, getHistory, month],
+  );
+  const rows = useMemo(
+    () => (model ? listCalendarRows(model, selectedDate) : []),
+    [model, selectedDate],
+  );
   const monthName = formatMonth(month, account.today);
 
   const selectMonth = (selectedMonth: CalendarMonth): void => {
     setMonth(selectedMonth);
     setSelectedDate(undefined);
   };
+
+  if (!model)
+    return (
+      <Screen title={t("titles.calendar")}>
+        <LoadingState error={error} />
+      </Screen>
+    );
 
   return (
     <ListScreen
