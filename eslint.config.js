@@ -121,6 +121,13 @@ module.exports = defineConfig([
     },
   },
   { files: ["**/*.js"], languageOptions: { globals: { __dirname: "readonly" } } },
+  {
+    files: ["src/**"],
+    ignores: ["**/*.test.*"],
+    rules: {
+      "no-restricted-properties": ["error", { property: "toSorted", message: "Hermes lacks it." }],
+    },
+  },
   { files: ["src/app/**"], rules: { "check-file/filename-naming-convention": "off" } },
   ...Object.keys(LAYER_IMPORTS).map((layer) =>
     restrictImports([`src/${layer}/**`], buildLayerPatterns(layer)),

@@ -19,7 +19,7 @@ runMain(async () => {
     console.log(`  ${email}  ${password}  (${description})`);
   }
   console.log("\nCtrl-C stops everything and keeps the data.\n");
-  await runProcess("expo", ["start", "--port", String(appPort), "--web", "dev"], {
+  await runProcess("expo", ["start", "--dev-client", "--port", String(appPort), "--web", "dev"], {
     env: { ...EXPO_ENVIRONMENT, BROWSER: "none" },
   });
 });
