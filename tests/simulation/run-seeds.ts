@@ -25,7 +25,7 @@ function parseOption(name: keyof typeof options) {
 /** Runs one seed and prints its events. */
 async function traceSeed(seed: number) {
   let events = [];
-  await runSimulation(seed, (world) => (events = world.events)).finally(() => {
+  await runSimulation(seed, { prepareWorld: (world) => (events = world.events) }).finally(() => {
     for (const { elapsedMs, deviceName, name } of events)
       console.log(`${String(elapsedMs).padStart(9)} ms  ${deviceName}  ${name}`);
   });

@@ -12,7 +12,7 @@ const SEED_COUNT = 200;
 async function runSeeds(prepareWorld?: (world: World) => void) {
   const names = new Set();
   for (let seed = 1; seed <= SEED_COUNT; seed++) {
-    const { events, devices } = await runSimulation(seed, prepareWorld);
+    const { events, devices } = await runSimulation(seed, { prepareWorld });
     events.forEach(({ name }) => names.add(name));
     devices.flatMap(({ readNotices }) => readNotices).forEach(({ kind }) => names.add(kind));
   }

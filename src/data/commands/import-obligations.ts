@@ -66,7 +66,7 @@ export async function importObligations(
         }),
       );
     result = { addedCount: obligations.length, reminderCount: reminders.length };
-    return { obligations, payments, reminders };
+    return { obligations, payments, reminders, hasDerivedIds: true };
   });
   return result;
 }

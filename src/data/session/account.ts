@@ -3,7 +3,7 @@ import type { SyncEngine } from "@/data/sync/sync-engine";
 import type { CoreServices } from "@/services/core-services";
 import type { Services } from "@/services/services";
 
-/** What sign-out leaves on the device: the unsynced changes, or nothing for a deleted account. */
+/** What sign-out leaves on the device: the unsynced changes and loss notices, or nothing for a deleted account. */
 export type SignOutRetention = "unsynced" | "none";
 
 /** The signed-in user's open account. */

@@ -55,6 +55,6 @@ export type ChangeSet = { [Name in MutableCollection]?: readonly Draft<TableReco
    * validated the payments and receipts, so the commit does not.
    */
   isRestore?: boolean;
-  /** Another device may create the same ids. Its version of a new record then stays, without a notice. */
+  /** Another device may create the same ids. Its version of a new mutable record then stays. */
   hasDerivedIds?: boolean;
 };

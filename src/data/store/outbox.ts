@@ -14,7 +14,7 @@ export function enqueueUpload(
   batch: WriteBatch,
   collection: WritableCollection,
   record: WritableRecord,
-  { origin, previous }: Pick<OutboxEntry, "origin"> & { previous?: WritableRecord },
+  { origin, previous }: Pick<OutboxEntry, "origin"> & { previous?: WritableRecord } = {},
 ): void {
   const subject = "obligationId" in record ? batch.getObligation(record.obligationId) : record;
   const subjectName = subject && "name" in subject ? subject.name : undefined;

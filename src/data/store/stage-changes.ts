@@ -50,7 +50,6 @@ async function stageAppends(
   batch: WriteBatch,
   collection: HistoryCollection,
   changes: ChangeSet,
-  stamp: CommitStamp,
 ): Promise<number> {
   const drafts = changes[collection];
   if (!drafts) return 0;
@@ -67,7 +66,7 @@ async function stageAppends(
   newDrafts.forEach((draft) => {
     const record = changes.isRestore ? draft : COLLECTION_SCHEMAS[collection].parse(draft);
     batch.putRecord(collection, record);
-    enqueueUpload(batch, collection, record, stamp);
+    enqueueUpload(batch, collection, record);
   });
   return newDrafts.length;
 }
@@ -115,8 +114,8 @@ export async function stageChanges(
   };
   for (const collection of MUTABLE_COLLECTIONS)
     changes[collection]?.forEach((draft) => stageEdit(batch, collection, draft, stamp));
-  assertWithinLimits(state, changes, await stageAppends(batch, "payments", changes, stamp));
-  await stageAppends(batch, "receipts", changes, stamp);
+  assertWithinLimits(state, changes, await stageAppends(batch, "payments", changes));
+  await stageAppends(batch, "receipts", changes);
   for (const table of DEVICE_TABLES) {
     changes[table]?.forEach((record) => batch.putRecord(table, record));
     changes.removedIds?.[table]?.forEach((id) => batch.removeRecord(table, { id }));

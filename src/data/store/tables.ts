@@ -62,8 +62,8 @@ export interface OutboxEntry {
   /** For the profile: the preferences that were changed. The server keeps its values of the others. */
   editedFields?: string[];
   /**
-   * Set when the entry may not be an edit of the user's, so that losing a conflict leaves no notice.
-   * `derived`: a new record that yields to any remote version. `rebuilt`: enqueued after damage.
+   * Set when the entry may not be an edit of the user's. `derived`: a new record that yields to any
+   * remote version. `rebuilt`: enqueued after damage, and possibly synced long ago.
    */
   origin?: "derived" | "rebuilt";
 }

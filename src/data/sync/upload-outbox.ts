@@ -7,6 +7,7 @@ import {
   type OutboxEntry,
   SERVER_FIELDS,
   WRITABLE_COLLECTIONS,
+  type WritableRecord,
 } from "@/data/store/tables";
 import { withTimeout } from "@/lib/async/with-timeout";
 import { AuthError } from "@/services/auth-gateway";
@@ -32,6 +33,14 @@ interface Attempt {
   results: UploadResult[];
 }
 
+/** Returns whether keeping `remote` in place of `entry` drops something that the user entered. */
+function isChangeLost(entry: OutboxEntry, remote: WritableRecord): boolean {
+  const { collection, origin } = entry;
+  if (origin === "rebuilt") return false;
+  if (origin === "derived") return "startBalance" in remote && remote.deleted;
+  return !hasSameEffect(collection, rebaseEntry(entry, remote), remote);
+}
+
 function decideOutcome(entry: OutboxEntry, document: RemoteDocument | null): UploadResult {
   const { collection, record } = entry;
   const remote = document ? COLLECTION_SCHEMAS[collection].safeParse(document).data : undefined;
@@ -42,8 +51,7 @@ function decideOutcome(entry: OutboxEntry, document: RemoteDocument | null): Upl
     if (entry.origin !== "derived" && canOverwrite(record, remote as MutableRecord))
       return { entry, outcome: "written", remote };
   }
-  const isLoss = !entry.origin && !hasSameEffect(collection, rebaseEntry(entry, remote), remote);
-  return { entry, outcome: isLoss ? "superseded" : "present", remote };
+  return { entry, outcome: isChangeLost(entry, remote) ? "superseded" : "present", remote };
 }
 
 /** Lists every field that the app owns, so that the merge also deletes the absent ones. */

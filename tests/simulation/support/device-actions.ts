@@ -4,22 +4,10 @@ import type { ActionContext, ActionTable } from "./user-actions";
 const DAY_MS = 86_400_000;
 /** Far below a real token's hour, so that expiry occurs within a run. */
 const MINIMUM_TOKEN_LIFETIME_MS = 120_000;
-/** The values of which the cloud has no copy. */
-const DEVICE_ONLY_KEY_PATTERN = /\/(manifest$|journal\/|shard\/(outbox|inbox)\/)/;
 
-/** Truncates one stored value of the open account while the app is not running. */
-function damageValue({ world, device, random, userId }: ActionContext) {
-  const { values } = device.disk;
-  const key = random.drawElement([...values.keys()].filter((key) => key.includes(`/${userId}/`)));
-  if (!key) return false;
-  values.set(key, values.get(key).trimEnd().slice(0, -1));
-  device.restartApp();
-  if (!DEVICE_ONLY_KEY_PATTERN.test(key)) return;
-  for (const payment of world.payments) {
-    const isUploaded = world.server.getDocument("payments", payment.id)?.amount === payment.amount;
-    if (payment.device === device && payment.userId === userId && !isUploaded)
-      payment.isExposedToDamage = true;
-  }
+function damageValue({ device, random, userId }: ActionContext) {
+  const keys = [...device.disk.values.keys()].filter((key) => key.includes(`/${userId}/`));
+  return keys.length > 0 && device.damageValues([random.drawElement(keys)]);
 }
 
 function scheduleFaultEnd({ world, random }: ActionContext, endFault: () => void) {

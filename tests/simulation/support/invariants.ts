@@ -75,18 +75,10 @@ export function assertPaymentsAccounted({ server, payments }: World) {
 }
 
 /** Asserts that each notice has a cause: only a member's access ends, and only damage is reported. */
-export function assertNoticesJustified({
-  server,
-  devices,
-  events,
-  restrictedObligationIds,
-}: World) {
-  for (const { name, readNotices } of devices) {
-    const isDamaged = events.some(
-      (event) => event.deviceName === name && event.name === "damage_value",
-    );
+export function assertNoticesJustified({ server, devices, restrictedObligationIds }: World) {
+  for (const { name, readNotices, hasUnrecoverableDamage } of devices) {
     // A damaged journal entry can take an obligation with it, whose rows are then refused.
-    if (isDamaged) continue;
+    if (hasUnrecoverableDamage) continue;
     for (const notice of readNotices) {
       const { kind, obligationId, userId } = notice;
       const isJustified =

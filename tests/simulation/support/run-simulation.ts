@@ -18,7 +18,7 @@ const STEP_COUNT = 80;
 const PAUSES_MS = [10, 300, 300, 2_000, 2_000, 20_000];
 /** Longer than the overlap of a pull, so that cursors move past earlier writes. */
 const LONG_PAUSE_MS = 400_000;
-const createContext = (world: World, device: SimulatedDevice) => ({
+export const createContext = (world: World, device: SimulatedDevice) => ({
   ...device.account,
   world,
   device,
@@ -26,7 +26,7 @@ const createContext = (world: World, device: SimulatedDevice) => ({
 });
 
 /** Signs the devices in, and has each user share one obligation with the other. */
-export async function setUpAccounts(world: World) {
+async function setUpAccounts(world: World) {
   for (const [index, device] of world.devices.entries())
     await runTask(world, device, () => device.switchUser(USERS[index % USERS.length]));
   for (const device of world.devices.slice(0, USERS.length)) {
@@ -37,7 +37,7 @@ export async function setUpAccounts(world: World) {
 }
 
 /** Each run omits a random quarter of the actions, which makes the others interact more often. */
-async function runSteps(world: World) {
+async function runRandomSteps(world: World) {
   const { random, devices, scheduler } = world;
   const actionNames = Object.entries(ACTIONS).flatMap(([name, [weight]]) =>
     name === "record_payment" || random.drawBoolean(0.75) ? Array(weight).fill(name) : [],
@@ -59,7 +59,7 @@ async function runSteps(world: World) {
 }
 
 /** Routes the timers, the randomness and the log of the app to `world`, until the result is called. */
-export function installGlobals(world: World) {
+function installGlobals(world: World) {
   const { scheduler, random } = world;
   const { setTimeout, clearTimeout } = globalThis;
   const { random: drawFraction } = Math;
@@ -75,8 +75,18 @@ export function installGlobals(world: World) {
   };
 }
 
-/** Runs one seed, and rejects when an invariant fails. `prepareWorld` runs before the first event. */
-export async function runSimulation(seed: number, prepareWorld?: (world: World) => void) {
+interface RunOptions {
+  /** Runs before the first event. */
+  prepareWorld?: (world: World) => void;
+  /** Replaces the random steps with a fixed scenario. */
+  runSteps?: (world: World) => Promise<void>;
+}
+
+/** Runs one seed, and rejects when an invariant fails. */
+export async function runSimulation(
+  seed: number,
+  { prepareWorld, runSteps = runRandomSteps }: RunOptions = {},
+) {
   const world = new World(seed);
   prepareWorld?.(world);
   const restoreGlobals = installGlobals(world);
@@ -90,6 +100,7 @@ export async function runSimulation(seed: number, prepareWorld?: (world: World) 
     assertNamesUnchanged(world);
     return world;
   } catch (cause) {
+    if (runSteps !== runRandomSteps) throw cause;
     const command = `npm run test:simulation -- --seed ${seed}`;
     throw new Error(`Seed ${seed} failed; rerun it with \`${command}\`.\n${cause.message}`, {
       cause,

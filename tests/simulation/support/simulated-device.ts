@@ -13,6 +13,9 @@ import { SimulatedDisk } from "./simulated-disk";
 import { SimulatedNetwork } from "./simulated-network";
 import type { World } from "./world";
 
+/** The values of which the cloud has no copy. */
+const DEVICE_ONLY_KEY_PATTERN = /\/(manifest$|journal\/|shard\/(outbox|inbox)\/)/;
+
 /** A phone that runs the real session. Its disk, files and credentials outlive each process. */
 export class SimulatedDevice {
   readonly disk: SimulatedDisk;
@@ -23,6 +26,7 @@ export class SimulatedDevice {
   /** The inbox entries that a user has seen on this device. */
   readonly readNotices: (InboxEntry & { userId: string })[] = [];
   clockOffsetMs = 0;
+  hasUnrecoverableDamage = false;
   session: Session;
   /** True during a sign-in or a sign-out, when the screens accept no other input. */
   isChangingUser = false;
@@ -96,6 +100,22 @@ export class SimulatedDevice {
       await this.session.signIn(user.email, "password");
     } finally {
       this.isChangingUser = false;
+    }
+  }
+
+  /** Truncates values of the open account while the app is not running. */
+  damageValues(keys: readonly string[]) {
+    const { payments, server } = this.world;
+    const { values } = this.disk;
+    const { userId } = this.account;
+    keys.forEach((key) => values.set(key, values.get(key).trimEnd().slice(0, -1)));
+    this.restartApp();
+    if (!keys.some((key) => DEVICE_ONLY_KEY_PATTERN.test(key))) return;
+    this.hasUnrecoverableDamage = true;
+    for (const payment of payments) {
+      const isUploaded = server.getDocument("payments", payment.id)?.amount === payment.amount;
+      if (payment.device === this && payment.userId === userId && !isUploaded)
+        payment.isExposedToDamage = true;
     }
   }
 

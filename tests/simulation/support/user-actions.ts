@@ -32,7 +32,7 @@ export type ActionTable = Record<
   [weight: number, run: (context: ActionContext) => unknown]
 >;
 
-const RECEIPT_IMAGE = { bytes: Uint8Array.of(1, 2, 3), width: 1, height: 1 };
+export const RECEIPT_IMAGE = { bytes: Uint8Array.of(1, 2, 3), width: 1, height: 1 };
 const OBLIGATION_TERMS = [
   { type: "one_time", category: "credit_card" },
   { type: "recurring", frequency: "monthly" },
@@ -57,7 +57,7 @@ async function drawRow(context: ActionContext, isAllowed) {
   return random.drawElement(listEffectiveRows(payments).filter((row) => isAllowed(access, row)));
 }
 
-async function submitPayment(context: ActionContext, obligationId, correctedRow?) {
+export async function submitPayment(context: ActionContext, obligationId, correctedRow?) {
   const { world, device, random, userId, store } = context;
   const id = correctedRow ? getCorrectionId(correctedRow.id) : random.drawId();
   const amount = 10_000 + world.payments.length;
@@ -68,6 +68,7 @@ async function submitPayment(context: ActionContext, obligationId, correctedRow?
   const image = random.drawBoolean(0.15) ? RECEIPT_IMAGE : undefined;
   await recordPayment(context, obligationId, input, image);
   payment.isConfirmed = true;
+  return store.database.findStoredRecord("payments", payment);
 }
 
 export function addObligation({ store, random }: ActionContext) {
