@@ -41,8 +41,9 @@ service cloud.firestore {
       return value is int && value >= minimum && value <= maximum;
     }
 
+    // The schemas count code points, whereas `size()` counts an emoji as two.
     function isText(value, minimum, maximum) {
-      return value is string && value.size() >= minimum && value.size() <= maximum;
+      return isInteger(value.replace('(?s).', '_').size(), minimum, maximum);
     }
 
     function isId(value) {
@@ -50,11 +51,11 @@ service cloud.firestore {
     }
 
     function isAmount(value) {
-      return value is int && value > 0 && value <= 99999999999;
+      return isInteger(value, 1, 99999999999);
     }
 
-    function isEpochTime(value) {
-      return value is int && value >= 0 && value <= 9007199254740991;
+    function isUnsigned(value) {
+      return isInteger(value, 0, 9007199254740991);
     }
 
     function isDate(value) {
@@ -66,11 +67,27 @@ service cloud.firestore {
     }
 
     function isSynced(data, id) {
-      return data.id == id && isId(id) && data.syncedAt == request.time;
+      return data.id == id
+        && isId(id)
+        // A CSV import derives its ids from the importer's uid.
+        && (!id.matches('import-.*') || id.matches('import-' + request.auth.uid + '-.*'))
+        && data.syncedAt == request.time;
+    }
+
+    // `record` is a new row or receipt that refers to row `rowId`. A payer manages only their own rows.
+    function canManageRow(rowId, record) {
+      let row = getAfter(/databases/$(database)/documents/payments/$(rowId)).data;
+      return row.obligationId == record.obligationId && (isUser(record.obligationOwnerId) || isUser(row.recordedBy));
+    }
+
+    // Strips what restores, corrections and differences add to an id. Derived ids are predictable, so
+    // each is reserved for its source's obligation; see src/domain/payments/row-ids.ts.
+    function getSourceId(id) {
+      return id.replace('^(restore-(void|[0-9]+)-)+|(_c[0-9]+|_x)+$', '');
     }
 
     function isLatestRevision(data) {
-      return isEpochTime(data.updatedAt)
+      return isUnsigned(data.updatedAt)
         && isId(data.revisionId)
         && (resource == null || data.updatedAt >= resource.data.get('updatedAt', 0));
     }
@@ -79,8 +96,8 @@ service cloud.firestore {
     function isDeletableRecord(data, id) {
       return isSynced(data, id)
         && isLatestRevision(data)
-        && isEpochTime(data.createdAt)
-        && isEpochTime(data.get('restoredAt', 0))
+        && isUnsigned(data.createdAt)
+        && isUnsigned(data.get('restoredAt', 0))
         && data.deleted is bool
         && (resource == null || !resource.data.deleted || data.deleted || data.restoredAt > resource.data.updatedAt);
     }
@@ -159,8 +176,9 @@ service cloud.firestore {
           && isDate(data.get('endDate', '2000-01-01'))
           && isInteger(data.get('dueDay', 1), 1, 31)
           && data.get('frequency', 'monthly') in ['daily', 'weekly', 'semi_monthly', 'monthly', 'quarterly', 'yearly']
-          && ('installmentCount' in data ? isInteger(data.installmentCount, 1, 1000) : data.type != 'installment')
-          && isInteger(data.get('priorInstallmentCount', 0), 0, data.get('installmentCount', 1000) - 1)
+          && isInteger(data.get('installmentCount', 1), 1, 1000)
+          && isUnsigned(data.get('priorInstallmentCount', 0))
+          && (data.type != 'installment' || data.installmentCount > data.get('priorInstallmentCount', 0))
           && ('interestRatePct' in data ? data.interestRatePct > 0 && data.interestRatePct <= 100 : data.type != 'monthly_interest')
           && data.get('interestBasis', 'flat') in ['flat', 'diminishing']
           && (!('termChanges' in data) || (data.termChanges is list && data.termChanges.size() <= 120))
@@ -185,28 +203,54 @@ service cloud.firestore {
     }
 
     match /payments/{paymentId} {
-      function isOwnRow(rowId, obligationId) {
-        let row = getAfter(/databases/$(database)/documents/payments/$(rowId)).data;
-        return isUser(row.recordedBy) && row.obligationId == obligationId;
+      function isPeriodRowId(id, obligationIdPattern) {
+        return id.matches('(skip|statement|close)_' + obligationIdPattern + '_[^_]+_[0-9]+');
+      }
+
+      // A source can be absent: a difference precedes its payment, and a backup omits voided rows.
+      function canDeriveFrom(sourceId, data) {
+        return isPeriodRowId(sourceId, '.+')
+          ? isPeriodRowId(sourceId, data.obligationId)
+          : sourceId == paymentId
+            || canManageRow(sourceId, data)
+            // Evaluated last, because it counts as a second read of the same document.
+            || !exists(/databases/$(database)/documents/payments/$(sourceId));
+      }
+
+      function canUseRowId(data) {
+        return paymentId.matches('.*_v')
+          ? paymentId == data.voidedPaymentId + '_v' && canManageRow(data.voidedPaymentId, data)
+          : canDeriveFrom(getSourceId(paymentId), data);
       }
 
       function isPayerKind(data, obligation) {
         return data.kind == 'void'
-          ? isOwnRow(data.voidedPaymentId, data.obligationId)
-          : data.kind == 'payment' || obligation.type == 'recurring';
+          ? canManageRow(data.voidedPaymentId, data)
+          // The id of the row's void, 2 characters longer, must be valid too.
+          : paymentId.size() <= 198 && (data.kind == 'payment' || obligation.type == 'recurring');
+      }
+
+      // `origin` would suppress the push that announces the payment.
+      function isPayerRow(data, obligation) {
+        return isPayerKind(data, obligation)
+          && !('origin' in data)
+          && !paymentId.matches('restore-.*')
+          && data.get('reason', 'fee') in ['skip', 'bill_difference', 'fee'];
       }
 
       function canRecord(data) {
         let obligation = getObligationAfter(data.obligationId);
         return data.obligationOwnerId == obligation.ownerId
-          && (isUser(obligation.ownerId) || (isPayer(obligation) && isPayerKind(data, obligation)));
+          && (isUser(obligation.ownerId) || (isPayer(obligation) && isPayerRow(data, obligation)))
+          && canUseRowId(data);
       }
 
       function isPayment(data) {
         return data.keys().hasOnly(['id', 'createdAt', 'syncedAt', 'obligationId', 'obligationOwnerId', 'recordedBy', 'kind',
             'amount', 'paidOn', 'method', 'note', 'reason', 'voidedPaymentId', 'targetDueDate', 'origin'])
           && isSynced(data, paymentId)
-          && isEpochTime(data.createdAt)
+          && isUnsigned(data.createdAt)
+          && isId(data.obligationId)
           && data.kind in ['payment', 'waiver', 'charge', 'void']
           && isAmount(data.amount)
           && isDate(data.paidOn)
@@ -231,11 +275,23 @@ service cloud.firestore {
           && (isUser(obligation.ownerId) || isPayer(obligation));
       }
 
+      // The newest receipt of a row replaces its others.
+      function canAttach(data) {
+        return isUser(data.obligationOwnerId) || (canManageRow(data.paymentId, data) && !receiptId.matches('restore-.*'));
+      }
+
+      function canUseReceiptId(data) {
+        let sourceId = getSourceId(receiptId);
+        let sourcePath = /databases/$(database)/documents/receipts/$(sourceId);
+        return sourceId == receiptId || get(sourcePath).data.obligationId == data.obligationId || !exists(sourcePath);
+      }
+
       function isReceipt(data) {
         return data.keys().hasOnly(['id', 'createdAt', 'syncedAt', 'paymentId', 'obligationId', 'obligationOwnerId', 'uploadedBy',
             'sizeBytes', 'chunkCount', 'width', 'height'])
           && isSynced(data, receiptId)
-          && isEpochTime(data.createdAt)
+          && isUnsigned(data.createdAt)
+          && isId(data.obligationId)
           && isId(data.paymentId)
           && isInteger(data.sizeBytes, 1, 2000000)
           && isInteger(data.chunkCount, 1, 3)
@@ -249,7 +305,10 @@ service cloud.firestore {
 
       allow get: if isAbsent() || isUser(resource.data.uploadedBy);
       allow read: if canReadHistory(resource.data);
-      allow create: if isReceipt(request.resource.data) && canUpload(request.resource.data);
+      allow create: if isReceipt(request.resource.data)
+        && canUpload(request.resource.data)
+        && canAttach(request.resource.data)
+        && canUseReceiptId(request.resource.data);
 
       match /chunks/{index} {
         allow read: if canReadHistory(getReceipt());
@@ -277,9 +336,15 @@ service cloud.firestore {
           && data.active is bool;
       }
 
+      // A member's default reminder derives its id from the share's, which the inviter knows too.
+      function canUseReminderId() {
+        return !reminderId.matches('share-.*')
+          || isUser(get(/databases/$(database)/documents/shares/$(reminderId.replace('^share-', ''))).data.memberId);
+      }
+
       allow get: if isAbsent();
       allow read: if isUser(resource.data.userId);
-      allow create: if isReminder(request.resource.data);
+      allow create: if isReminder(request.resource.data) && canUseReminderId();
       allow update: if isUser(resource.data.userId) && isReminder(request.resource.data);
     }
 
@@ -312,16 +377,15 @@ service cloud.firestore {
           && isSynced(data, backupId)
           // A UUID cannot occupy the derived id of an automatic backup.
           && backupId.matches('[0-9a-f-]{36}')
-          && isEpochTime(data.createdAt)
+          && isUnsigned(data.createdAt)
           && data.kind == 'manual'
           && data.status == 'uploading'
           && data.format == 'siloy-backup'
           && isInteger(data.version, 1, 1000)
           && isInteger(data.sizeBytes, 1, 67108864)
-          && data.chunkCount is int
           && isInteger(data.chunkCount * 716800 - data.sizeBytes, 0, 716799)
           && data.checksum.matches('[0-9a-f]{64}')
-          && isInteger(data.obligationCount, 0, 5000);
+          && isUnsigned(data.obligationCount);
       }
 
       function getBackup() {
@@ -347,10 +411,12 @@ service cloud.firestore {
 
     match /devices/{deviceId} {
       function isDevice(data) {
-        return isWriter(data.userId) && data.keys().hasOnly(['userId', 'updatedAt']) && isEpochTime(data.updatedAt);
+        return isWriter(data.userId) && isId(deviceId) && data.keys().hasOnly(['userId', 'updatedAt']) && isUnsigned(data.updatedAt);
       }
 
       allow read, delete: if isUser(resource.data.userId);
+      // Sign-out also unregisters a device whose registration has expired.
+      allow delete: if isAbsent();
       allow create: if isDevice(request.resource.data);
       allow update: if isUser(resource.data.userId) && isDevice(request.resource.data);
     }

@@ -12,7 +12,10 @@ export const calendarDateSchema = z.iso
   .date()
   .refine((date) => date >= LIMITS.firstDate && date <= LIMITS.lastDate);
 export const timeOfDaySchema = z.iso.time({ precision: -1 });
-export const localDateTimeSchema = z.iso.datetime({ local: true, precision: -1 }).length(16);
+export const localDateTimeSchema = z.iso
+  .datetime({ local: true, precision: -1 })
+  .length(16)
+  .refine((dateTime) => calendarDateSchema.safeParse(dateTime.slice(0, 10)).success);
 
 /** Fields that the account store stamps on each edit of a mutable record. */
 export const revisionShape = {
