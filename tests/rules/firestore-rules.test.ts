@@ -31,8 +31,8 @@ it("has an access matrix entry for each collection that the rules, app or functi
 
 describe.each(Object.entries(CASES_BY_SUITE))("%s", (_suite, cases) => {
   for (const rulesCase of cases)
-    it(`${rulesCase.collection}: ${formatCaseTitle(rulesCase)}`, async () => {
-      const expectedDenial = rulesCase.isAllowed ? undefined : expect.any(String);
-      expect(await findDenial(rulesCase)).toEqual(expectedDenial);
+    it(formatCaseTitle(rulesCase), async () => {
+      const denial = await findDenial(rulesCase);
+      expect(denial === undefined, denial).toBe(rulesCase.isAllowed);
     });
 });

@@ -41,22 +41,30 @@ export const BACKUP_CASES: RulesCase[] = [
   ].map((changes) => denyWrite("owner", "start a backup with", changes)),
 ];
 
+const LARGEST_CHUNK = buildChunk(LIMITS.chunkBytes);
+
 const commonChunkCases = ["receipts", "backups"].flatMap((collection) => {
   const parent = FULL_RECORDS[collection];
   const path = `${collection}/${parent.id}/chunks`;
   const documents = { ...indexRecords(collection, parent), [`${path}/0`]: buildChunk() };
   const buildCase = (description, index, fields, isAllowed) =>
-    buildWriteCase(`write a chunk ${description}`, `${path}/${index}`, fields, isAllowed, documents);
+    buildWriteCase(
+      `write a chunk ${description}`,
+      `${path}/${index}`,
+      fields,
+      isAllowed,
+      documents,
+    );
   return [
     ...[parent.chunkCount, "-1", "01", "first"].map((index) =>
       buildCase(`at index ${index}`, index, buildChunk(), false),
     ),
-    buildCase("past the size limit", 1, buildChunk(LIMITS.chunkBytes + 1), false),
-    buildCase("whose data is not bytes", 1, { data: "text" }, false),
+    buildCase("past the size limit", 1, { data: `${LARGEST_CHUNK.data}A` }, false),
+    buildCase("whose data is not a string", 1, { data: ["AA=="] }, false),
     buildCase("without data", 1, {}, false),
     buildCase("with unknownField", 1, { ...buildChunk(), unknownField: true }, false),
     buildCase("again with other data", 0, buildChunk(2), false),
-    buildCase("at the size limit", 1, buildChunk(LIMITS.chunkBytes), true),
+    buildCase("at the size limit", 1, LARGEST_CHUNK, true),
     buildWriteCase("write an orphan chunk", `${collection}/absent/chunks/0`, buildChunk(), false),
   ];
 });

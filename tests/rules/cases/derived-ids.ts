@@ -1,4 +1,4 @@
-import { createIdAllocator, deriveRestoreVoidId } from "@/domain/backup/restore-ids";
+import { deriveRestoreVoidId } from "@/domain/backup/restore-ids";
 import {
   getCorrectionId,
   getDifferenceId,
@@ -6,13 +6,18 @@ import {
   getVoidId,
 } from "@/domain/payments/row-ids";
 
-import { FULL_RECORDS, buildReceipt, buildRow, changeSharedBill } from "../support/fixtures";
+import {
+  FULL_RECORDS,
+  buildReceipt,
+  buildRow,
+  changeSharedBill,
+  deriveCopyId,
+} from "../support/fixtures";
 import { type RulesCase, defineWrites, indexRecords } from "../support/rules-case";
 
 // Derived ids are predictable, and rows are create-only: a document that another user stored under
 // such an id would block the action that derives it.
 
-const deriveCopyId = (id) => createIdAllocator([{ id }])(id);
 const buildVoid = (id, voidedPaymentId) => ({ id, kind: "void", voidedPaymentId });
 
 /** Returns the id and kind of the rows that the app derives from `rowId`, in one or more steps. */
@@ -56,41 +61,46 @@ function defineForeignWrites(collection, record, obligationId = "foreign") {
   );
 }
 
+/** Returns the documents that store the row that a void cancels; none for another kind. */
+function buildVoidedRow({ voidedPaymentId: id }, userId = "owner") {
+  return id ? indexRecords("payments", buildRow(userId, { id })) : {};
+}
+
 const ownerRow = defineWrites("payments", buildRow("owner"));
 const payerRow = defineWrites("payments", buildRow("payer"));
 const foreignRow = defineForeignWrites("payments", buildRow("revoked"));
-const PAYER_DIFFERENCE = indexRecords("payments", buildRow("payer", { id: "payer-row_c1_x" }));
-const PAYER_SKIP = indexRecords("payments", buildRow("payer", { id: SKIP_ID }));
 
 const rowCases = [
   foreignRow.allowWrite("revoked", "record on its own obligation", { id: "row" }),
-  ...OWNER_ROWS.map((row) => foreignRow.denyWrite("revoked", "occupy", row)),
-  ...OWNER_ROWS.map((row) => ownerRow.allowWrite("owner", "derive", row)),
+  ...OWNER_ROWS.map((row) => foreignRow.denyWrite("revoked", "occupy", row, buildVoidedRow(row))),
+  foreignRow.denyWrite("revoked", "occupy in advance", buildVoid(getVoidId("absent"), "absent")),
+  ...OWNER_ROWS.map((row) => ownerRow.allowWrite("owner", "derive", row, buildVoidedRow(row))),
   defineForeignWrites("payments", buildRow("revoked"), "bill_2027-01-31").denyWrite(
     "revoked",
     "occupy through an obligationId with the same prefix",
     { id: SKIP_ID },
   ),
 
-  ...listDerivedRows("payer-row").map((row) =>
-    payerRow.allowWrite("payer", "derive", row, PAYER_DIFFERENCE),
-  ),
-  // A batch can end between a difference and its payment.
-  payerRow.allowWrite("payer", "derive", { id: getDifferenceId("absent") }),
-  payerRow.allowWrite("payer", "derive", { id: SKIP_ID }),
-  payerRow.allowWrite("payer", "derive", buildVoid(getVoidId(SKIP_ID), SKIP_ID), PAYER_SKIP),
+  ...[
+    ...listDerivedRows("payer-row"),
+    // A batch can end between a difference and its payment.
+    { id: getDifferenceId("absent") },
+    { id: SKIP_ID },
+    buildVoid(getVoidId(SKIP_ID), SKIP_ID),
+  ].map((row) => payerRow.allowWrite("payer", "derive", row, buildVoidedRow(row, "payer"))),
   ...[
     ...listDerivedRows("owner-row").map(({ id }) => ({ id })),
     { id: getVoidId("payer-row") },
     buildVoid(getVoidId("payer-row_c1_x"), "payer-row"),
     { id: deriveCopyId("payer-row") },
     { id: deriveRestoreVoidId("payer-row") },
-  ].map((row) => payerRow.denyWrite("payer", "occupy", row, PAYER_DIFFERENCE)),
+  ].map((row) => payerRow.denyWrite("payer", "occupy", row, buildVoidedRow(row, "payer"))),
 ];
 
 const RECEIPT_COPY = { id: deriveCopyId(FULL_RECORDS.receipts.id) };
 const STORED_RECEIPT = indexRecords("receipts", FULL_RECORDS.receipts);
-const defineReceiptWrites = (actor) => defineWrites("receipts", buildReceipt(actor), STORED_RECEIPT);
+const defineReceiptWrites = (actor) =>
+  defineWrites("receipts", buildReceipt(actor), STORED_RECEIPT);
 const foreignReceipt = defineForeignWrites("receipts", buildReceipt("revoked"));
 const reminder = defineWrites("reminders", FULL_RECORDS.reminders);
 const obligation = defineWrites("obligations", FULL_RECORDS.obligations);

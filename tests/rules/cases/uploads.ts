@@ -12,6 +12,7 @@ import {
   UPDATED_AT,
   buildReceipt,
   buildRow,
+  deriveCopyId,
 } from "../support/fixtures";
 import { buildUploadRequest } from "../support/requests";
 import { type RulesCase, indexRecords } from "../support/rules-case";
@@ -96,6 +97,12 @@ export const UPLOAD_CASES: RulesCase[] = [
       voidedPaymentId: id,
     })),
     buildBatch("payments", buildRow("owner")),
+  ),
+  allowUpload(
+    "owner",
+    "a full batch of a restore's receipts",
+    buildBatch("receipts", FULL_RECORDS.receipts, (id) => ({ id: deriveCopyId(id) })),
+    buildBatch("receipts", FULL_RECORDS.receipts),
   ),
   allowUpload(
     "payer",

@@ -1,7 +1,8 @@
-import { Bytes, serverTimestamp } from "firebase/firestore";
+import { serverTimestamp } from "firebase/firestore";
 
 import { BACKUP_FORMAT, BACKUP_VERSION } from "@/domain/backup/backup-format";
 import { buildPendingBackup } from "@/domain/backup/cloud-backup";
+import { createIdAllocator } from "@/domain/backup/restore-ids";
 import { LIMITS } from "@/domain/limits";
 import { userProfileSchema } from "@/domain/schemas/user-profile";
 
@@ -142,8 +143,13 @@ export function buildReceipt(userId, fields = {}) {
   return { ...FULL_RECORDS.receipts, paymentId: `${userId}-row`, uploadedBy: userId, ...fields };
 }
 
+/** Returns the id of the copy that a restore makes of record `id`. */
+export function deriveCopyId(id) {
+  return createIdAllocator([{ id }])(id);
+}
+
 export function buildChunk(byteCount = 1) {
-  return { data: Bytes.fromUint8Array(new Uint8Array(byteCount)) };
+  return { data: Buffer.alloc(byteCount).toString("base64") };
 }
 
 function buildShare(actor, status, fields = {}) {

@@ -16,8 +16,8 @@ export interface RulesCase {
   isAllowed: boolean;
 }
 
-export function formatCaseTitle({ actor, action, isAllowed }: RulesCase): string {
-  return `${actor} ${isAllowed ? "can" : "cannot"} ${action}`;
+export function formatCaseTitle({ collection, actor, action, isAllowed }: RulesCase): string {
+  return `${collection}: ${actor} ${isAllowed ? "can" : "cannot"} ${action}`;
 }
 
 export function formatValue(value): string {
