@@ -24,17 +24,22 @@ function writeEmulatorConfig({ host, appPort, ports }: Endpoints): string {
 }
 
 /**
- * Starts the Auth, Firestore and Functions emulators, and points firebase-admin at them in this
- * process and its children. With `dataDirectory`, their data is imported from and exported to it.
+ * Starts the emulators in `emulatorNames`, and points firebase-admin at them in this process and its
+ * children. With `dataDirectory`, their data is imported from and exported to it.
  */
-export async function startEmulators(endpoints: Endpoints, dataDirectory?: string): Promise<void> {
+export async function startEmulators(
+  endpoints: Endpoints,
+  dataDirectory?: string,
+  emulatorNames = ["auth", "firestore", "functions"],
+): Promise<void> {
   const { host, appPort, ports, projectId } = endpoints;
   requirePrerequisites(["node", "firebase", "java"]);
-  await bundleFunctions("dev/functions/index.ts", "dev/functions");
+  const hasFunctions = emulatorNames.includes("functions");
+  if (hasFunctions) await bundleFunctions("dev/functions/index.ts", "dev/functions");
 
   const logPath = `emulators-${appPort}.log`;
   const logDescriptor = openSync(logPath, "w");
-  const args = ["emulators:start", "--only", "auth,firestore,functions", "--project", projectId];
+  const args = ["emulators:start", "--only", emulatorNames.join(), "--project", projectId];
   args.push("--config", writeEmulatorConfig(endpoints));
   if (dataDirectory) args.push("--import", dataDirectory, "--export-on-exit");
   process.env.METADATA_SERVER_DETECTION = "none";
@@ -61,7 +66,10 @@ export async function startEmulators(endpoints: Endpoints, dataDirectory?: strin
     log = readFileSync(logPath, "utf8");
   }
   // The CLI reports readiness even when the functions failed to load.
-  if (!log.includes("All emulators ready") || !log.includes("Loaded functions definitions")) {
+  if (
+    !log.includes("All emulators ready") ||
+    (hasFunctions && !log.includes("Loaded functions definitions"))
+  ) {
     throw new Error(`The Firebase emulators failed to start:\n${log}`);
   }
   Object.assign(process.env, {
