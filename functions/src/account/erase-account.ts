@@ -16,13 +16,14 @@ interface OwnedCollection {
 
 /**
  * Payments and receipts are selected by their obligation's owner, not by their author, so other
- * owners' balances do not change. Devices come first, so that no further push is queued.
+ * owners' balances do not change. Devices come first, so that no further push is queued. Obligations
+ * follow their history, whose read rule would trust whoever created an obligation with a freed id.
  */
 const OWNED_COLLECTIONS: readonly OwnedCollection[] = [
   { collection: "devices", ownerField: "userId" },
-  { collection: "obligations", ownerField: "ownerId" },
   { collection: "payments", ownerField: "obligationOwnerId" },
   { collection: "receipts", ownerField: "obligationOwnerId", hasChunks: true },
+  { collection: "obligations", ownerField: "ownerId" },
   { collection: "reminders", ownerField: "userId" },
   { collection: "budgetEntries", ownerField: "ownerId" },
   { collection: "backups", ownerField: "userId", hasChunks: true },
