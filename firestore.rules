@@ -164,7 +164,8 @@ service cloud.firestore {
           && data.get('balanceType', 'payable') in ['payable', 'receivable']
           && isText(data.get('payee', '-'), 1, 60)
           && isText(data.get('notes', ''), 0, 2000)
-          && data.get('archived', false) is bool;
+          && data.get('archived', false) is bool
+          && isId(data.get('successorId', '-'));
       }
 
       function hasValidTerms(data) {
@@ -190,7 +191,7 @@ service cloud.firestore {
           && changesOnly(['id', 'createdAt', 'updatedAt', 'revisionId', 'syncedAt', 'restoredAt', 'deleted', 'ownerId', 'name',
             'category', 'type', 'templateId', 'balanceType', 'payee', 'startBalance', 'principal', 'dueDate', 'dueDay',
             'frequency', 'endDate', 'termChanges', 'installmentCount', 'priorInstallmentCount', 'interestRatePct',
-            'interestBasis', 'scheduledPaymentAmount', 'statement', 'notes', 'archived'])
+            'interestBasis', 'scheduledPaymentAmount', 'statement', 'notes', 'archived', 'successorId'])
           && isDeletableRecord(data, obligationId)
           && hasValidDescription(data)
           && hasValidTerms(data);
