@@ -108,6 +108,7 @@ const obligation = defineWrites("obligations", FULL_RECORDS.obligations);
 export const DERIVED_ID_CASES: RulesCase[] = [
   ...rowCases,
   defineReceiptWrites("owner").allowWrite("owner", "derive", RECEIPT_COPY),
+  defineReceiptWrites("owner").allowWrite("owner", "derive", { id: deriveCopyId("absent") }),
   defineReceiptWrites("payer").denyWrite("payer", "occupy", { id: deriveCopyId("absent") }),
   foreignReceipt.allowWrite("revoked", "attach on its own obligation"),
   foreignReceipt.denyWrite("revoked", "occupy", RECEIPT_COPY, STORED_RECEIPT),

@@ -12,6 +12,7 @@ it.each([
     "a ? b[0:1] : c",
     ["true ? b[0:1] : c", "false ? b[0:1] : c", "a ? true : c", "a ? b[0:1] : true"],
   ],
+  ["get(/a/$(b)).data", []],
   ["a <= 9", ["true", "a <= 9 + 1"]],
   ["a > 0", ["true", "a > 0 - 1"]],
   ["a // b's; && c\n && d", ["true // b's; && c\n && d", "a // b's; && c\n && true"]],

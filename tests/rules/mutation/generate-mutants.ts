@@ -8,7 +8,8 @@ export interface Mutant {
   effect: "weaker" | "stricter" | "either";
 }
 
-const STATEMENT = /(?<=\breturn |: if )[^;]+/g;
+/** The expression of an `allow` or a `return`, unless it is a document's data. */
+const CONDITION = /(?<=\breturn |: if )[^;]+(?<!\)\.data)(?=;)/g;
 const BOUND_OFFSETS = { " <= ": "+ 1", " < ": "+ 1", " >= ": "- 1", " > ": "- 1" };
 
 /** Blanks comments and the contents of strings, and keeps every offset. */
@@ -75,7 +76,7 @@ function mutateExpression(
  */
 export function generateMutants(source: string): Mutant[] {
   const code = maskSource(source);
-  return [...code.matchAll(STATEMENT)].flatMap(({ 0: text, index }) =>
+  return [...code.matchAll(CONDITION)].flatMap(({ 0: text, index }) =>
     mutateExpression(source, code, [index, index + text.length]),
   );
 }

@@ -9,6 +9,8 @@ import { type Mutant, applyMutant, generateMutants } from "./generate-mutants";
 import { selectCases } from "./select-cases";
 
 const ALL_CASES = Object.values(CASES_BY_SUITE).flat();
+/** Alternatives that only save a billed read, so that removing one changes no outcome. */
+const SHORT_CIRCUITS = ["sourceId == paymentId", "sourceId == receiptId"];
 
 function getLineNumber({ span: [start] }: Mutant): number {
   return RULES_SOURCE.slice(0, start).split("\n").length;
@@ -27,7 +29,7 @@ function listRequestedMutants(): Mutant[] {
   );
   if (mutants.length === 0)
     throw new Error(`FIRST_LINE [LAST_LINE] = "${args.join(" ")}" selects no condition`);
-  return mutants;
+  return mutants.filter(({ span }) => !SHORT_CIRCUITS.includes(RULES_SOURCE.slice(...span)));
 }
 
 async function findFailingCase(findDenial: FindDenial, cases: readonly RulesCase[]) {
