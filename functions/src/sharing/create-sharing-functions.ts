@@ -16,6 +16,7 @@ import type { FunctionDependencies } from "../dependencies";
 import { acceptInvites, claimInvites, declineInvites } from "./answer-invites";
 import { changeShareRole } from "./change-share-role";
 import { copyObligationName, copyUserName } from "./copied-names";
+import { copySharesToSuccessor } from "./copy-shares";
 import { endSharesOfObligation, leaveShare, revokeShare } from "./end-shares";
 import { inviteMember } from "./invite-member";
 import { keepPayments } from "./keep-payments";
@@ -39,6 +40,11 @@ export function createSharingFunctions(dependencies: FunctionDependencies): obje
           await endSharesOfObligation(dependencies, after.id, after.updateTime.toMillis());
         else if (after.get("name") !== before.get("name"))
           await copyObligationName(dependencies, after.id);
+
+        const successorId: string | undefined = after.get("successorId");
+        const isRestore = after.get("restoredAt") === after.get("updatedAt");
+        if (successorId && successorId !== before.get("successorId") && !isRestore)
+          await copySharesToSuccessor(dependencies, after.id, successorId);
       },
     ),
     updateSharesOfUser: onDocumentUpdated(

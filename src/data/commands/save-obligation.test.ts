@@ -86,6 +86,7 @@ describe("editObligation", () => {
       "new",
     );
     const { itemsById, reminders } = store.getState();
+    expect(itemsById.get(BILL.id).obligation.successorId).toBe("new");
     expect(itemsById.get(BILL.id).summary).toMatchObject({
       status: "paid",
       overpaidAmount: 0,

@@ -91,7 +91,7 @@ function buildSplitChanges(store: AccountStore, split: BillSplit, options: SaveO
     .getState()
     .reminders.filter(({ obligationId }) => obligationId === endedBill.id);
   return {
-    obligations: [endedBill, successor],
+    obligations: [successor, { ...endedBill, successorId: successor.id }],
     payments: transfer && [buildRow(transfer.endedBillRow, endedBill.id), ...successorRows],
     reminders: buildReminders(store, successor, successorRows, options, sourceReminders),
   };

@@ -102,6 +102,8 @@ export const obligationSchema = z
     dueDay: z.int().min(1).max(31).optional(),
     frequency: z.enum(FREQUENCIES).optional(),
     endDate: calendarDateSchema.optional(),
+    /** The bill that replaced this one when its frequency changed. The server copies the shares to it. */
+    successorId: idSchema.optional(),
     termChanges: z.array(termChangeSchema).max(LIMITS.termChangeCount).optional(),
     installmentCount: z.int().min(1).max(LIMITS.installmentCount).optional(),
     priorInstallmentCount: z.int().min(0).optional(),

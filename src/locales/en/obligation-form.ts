@@ -180,7 +180,7 @@ export const obligationForm = {
     creditTransfer: "The {{amount}} paid in advance moves to the new one.",
     chargeTransfer: "The {{amount}} in charges moves to the new one.",
     transferNote: "Carried over when the schedule changed",
-    shareAgain: "Share the new one again so that the others can see it.",
+    staysShared: "It stays shared with the same people.",
   },
   preview: {
     cadence: {

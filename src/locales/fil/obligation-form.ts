@@ -180,7 +180,7 @@ export const obligationForm: Translation<"obligationForm"> = {
     creditTransfer: "Lilipat sa bago ang {{amount}} na paunang bayad.",
     chargeTransfer: "Lilipat sa bago ang {{amount}} na singil.",
     transferNote: "Inilipat nang mabago ang iskedyul",
-    shareAgain: "I-share ulit ang bago para makita ng iba.",
+    staysShared: "Naka-share pa rin ito sa parehong mga tao.",
   },
   preview: {
     cadence: {

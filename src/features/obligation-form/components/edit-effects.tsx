@@ -43,7 +43,7 @@ export function BillSplitNotice({ preview }: ObligationFormModel): ReactNode {
       t(transfer.successorRow.kind === "charge" ? "edit.chargeTransfer" : "edit.creditTransfer", {
         amount: formatAmount(transfer.successorRow.amount),
       }),
-    endedBill.memberIds?.length && t("edit.shareAgain"),
+    endedBill.memberIds?.length && t("edit.staysShared"),
   ];
   return <Banner message={sentences.filter(Boolean).join(" ")} testID="bill-split-notice" />;
 }
