@@ -94,6 +94,16 @@ describe("buildClosure", () => {
     );
   });
 
+  it("leaves no excess after a member abroad has paid on tomorrow's due date", () => {
+    const loan = { type: "monthly_interest", interestRatePct: 5, dueDate: "2027-01-08" };
+    const context = createRowContext(loan, [{ paidOn: "2027-01-08" }]);
+    expect(projectLedger(context, buildClosure(context))).toMatchObject({
+      status: "paid",
+      overpaidAmount: 0,
+      totalInterestAmount: 50_000,
+    });
+  });
+
   it("counts once when two offline devices close a debt", () => {
     const context = createRowContext();
     const merged = [context, { ...context, today: "2027-01-09" }]

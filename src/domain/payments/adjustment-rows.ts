@@ -1,5 +1,6 @@
 import { type CalendarDate, getDayOfMonth } from "@/domain/calendar-date";
 import { sumUnpaidThrough } from "@/domain/ledger/list-dues";
+import { getPayoffDate } from "@/domain/ledger/payoff-date";
 import { getDueSchedule } from "@/domain/ledger/terms";
 import type { LedgerFigures } from "@/domain/ledger/types";
 import { LIMITS } from "@/domain/limits";
@@ -87,15 +88,14 @@ export function buildClosure(context: RowContext): RowChanges {
     ? sumUnpaidThrough(obligation, dueRuns, obligation.endDate)
     : payoffAmount;
 
+  const paidOn = getPayoffDate(context.obligation, context.payments, context.today);
   // Interest and arrears can take a balance past the limit of one row.
   const rows: Payment[] = [];
   while (unwaivedAmount > 0) {
     const amount = Math.min(unwaivedAmount, LIMITS.amountCentavos);
     const storedRows = context.payments.concat(rows);
     const id = getPeriodRowId("close", context.obligation.id, nextDue?.date, storedRows);
-    rows.push(
-      buildRow(context, { id, kind: "waiver", reason: "close", amount, paidOn: context.today }),
-    );
+    rows.push(buildRow(context, { id, kind: "waiver", reason: "close", amount, paidOn }));
     unwaivedAmount -= amount;
   }
   return { rows, obligation };

@@ -1,7 +1,8 @@
-import type { CalendarDate } from "@/domain/calendar-date";
+import { type CalendarDate, addDays } from "@/domain/calendar-date";
 import { computeLedger } from "@/domain/ledger/compute-ledger";
-import { priceDue } from "@/domain/ledger/interest-accrual";
+import { BASE_LEAD_DAYS, priceDue } from "@/domain/ledger/interest-accrual";
 import { listDues, sumUnpaidThrough } from "@/domain/ledger/list-dues";
+import { getPayoffDate } from "@/domain/ledger/payoff-date";
 import type { ObligationItem } from "@/domain/ledger/summary";
 import { getDueSchedule } from "@/domain/ledger/terms";
 import type { LedgerRow } from "@/domain/ledger/types";
@@ -68,7 +69,7 @@ export class FixedDebtProjection extends DebtProjection {
 export class InterestDebtProjection extends DebtProjection {
   private readonly schedule = getDueSchedule(this.item.obligation)!;
   private dueIndex = countDatesThrough(this.schedule, this.today);
-  /** Undefined until a due has been paid on its date. */
+  /** Undefined while a recorded row can still affect the next due. */
   private baseAmount: Centavos | undefined;
 
   constructor(
@@ -76,7 +77,7 @@ export class InterestDebtProjection extends DebtProjection {
     today: CalendarDate,
     private readonly rows: readonly LedgerRow[],
   ) {
-    super(item, today);
+    super(item, getPayoffDate(item.obligation, rows, today));
   }
 
   payDuesThrough(date: CalendarDate): void {
@@ -107,7 +108,11 @@ export class InterestDebtProjection extends DebtProjection {
       }));
       const ledger = computeLedger(obligation, [...this.rows, ...plannedRows], dueDate);
       this.balance = ledger.payoffAmount;
-      this.baseAmount = ledger.interestBaseAmount;
+      const baseDate = addDays(dueDate, -BASE_LEAD_DAYS);
+      const hasPendingRow = this.rows.some(
+        ({ kind, paidOn }) => paidOn > (kind === "charge" ? baseDate : dueDate),
+      );
+      if (!hasPendingRow) this.baseAmount = ledger.interestBaseAmount;
       return sumUnpaidThrough(obligation, ledger.dueRuns, dueDate);
     }
     this.baseAmount = Math.min(this.balance, this.baseAmount);

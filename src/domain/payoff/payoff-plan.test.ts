@@ -43,6 +43,21 @@ const flatLoan = {
 };
 
 describe("payoff plans", () => {
+  it("charge diminishing interest on money borrowed just before a due", () => {
+    const loan = { ...flatLoan, interestBasis: "diminishing", endDate: "2027-03-20" };
+    const charge = { id: "charge", kind: "charge", amount: 100_000, paidOn: "2027-01-07" };
+    const [{ payments }] = buildPlans([[loan, [charge]]], 0).unchanged.debts;
+    expect(payments.map(({ amount }) => amount)).toEqual([50_000, 60_000, 660_000]);
+  });
+
+  it("do not cancel the interest that a payment dated tomorrow has posted", () => {
+    const payment = { id: "payment", amount: 50_000, paidOn: "2027-01-20" };
+    const plans = buildPlans([[flatLoan, [payment]]], 600_000, "2027-01-19");
+    expect(plans.smallest_first.debts[0].payments).toEqual([
+      { paidOn: "2027-01-20", amount: 500_000 },
+    ]);
+  });
+
   it("replay through the ledger to the same dates and interest, and are never late", async () => {
     const entriesArbitrary = fc.array(fc.tuple(debtTermsArbitrary, rowsArbitrary), {
       minLength: 1,

@@ -10,6 +10,7 @@ import {
 import { closeWithoutPaying, skipPeriod } from "@/data/commands/adjust-balance";
 import { setObligationFlags } from "@/data/commands/set-obligation-flags";
 import type { Account } from "@/data/session/account";
+import { getPayoffDate } from "@/domain/ledger/payoff-date";
 import type { ObligationItem } from "@/domain/ledger/summary";
 import { LIMITS } from "@/domain/limits";
 import { formatAmount } from "@/domain/money";
@@ -43,6 +44,7 @@ export async function confirmMarkPaid(
   });
   if (!amount) return;
 
+  const { payments } = await store.loadHistory(obligation.id);
   const { itemsById, today } = store.getState();
   const currentSummary = itemsById.get(obligation.id)?.summary;
   if (
@@ -53,7 +55,7 @@ export async function confirmMarkPaid(
   const celebrationHref = await recordAndCelebrate(account, obligation.id, {
     id: services.createId(),
     amount,
-    paidOn: today,
+    paidOn: getPayoffDate(obligation, payments, today),
     targetDueDate: nextDue?.date,
   });
   triggerHaptic("success");
