@@ -61,6 +61,7 @@ export async function importObligations(
           obligationId: id,
           userId,
           nextDueDate: row.nextDue?.date,
+          terms: row.fields,
           preferences: profile,
           currentTime,
         }),

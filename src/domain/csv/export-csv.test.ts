@@ -68,6 +68,17 @@ describe("exportObligations", () => {
     );
   });
 
+  it("re-imports a bill on the 15th and the 31st that starts on a 15th", () => {
+    const terms = {
+      type: "recurring",
+      frequency: "semi_monthly",
+      dueDate: "2027-01-15",
+      dueDay: 31,
+    };
+    const bytes = exportObligations(buildSource([buildObligation(USER_ID, terms)]));
+    expect(parseCsv(bytes).rows).toMatchObject([{ fields: terms }]);
+  });
+
   it.each([
     ["=SUM(A1)", "'=SUM(A1)"],
     ["+63 917", "'+63 917"],

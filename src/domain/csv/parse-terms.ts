@@ -2,8 +2,9 @@ import type { CalendarDate } from "@/domain/calendar-date";
 import type { LedgerTerms } from "@/domain/ledger/types";
 import { LIMITS } from "@/domain/limits";
 import { type Centavos, scaleAmount } from "@/domain/money";
-import { createAnchor, findNextOccurrence } from "@/domain/obligations/due-anchor";
+import { createAnchor } from "@/domain/obligations/due-anchor";
 import { findTermsError } from "@/domain/obligations/validate-terms";
+import { createSchedule } from "@/domain/schedule";
 import { type Statement, obligationSchema } from "@/domain/schemas/obligation";
 
 import { type HistoryEntry, parseHistory, parseTermChanges } from "./list-cells";
@@ -98,16 +99,16 @@ function readSchedule(
   const dayInDateCell = parseDayOfMonth(row.getCell(dateField));
   const dueDate = dayInDateCell ? undefined : row.readDate(dateField);
   const day = dayInDateCell ?? row.readValue("dueDay", parseDayOfMonth, "invalid_date");
+  const typeTerms = readTypeTerms(row, day?.isMonthly ?? false);
+  const frequency = typeTerms.frequency === "semi_monthly" ? "semi_monthly" : "monthly";
   // A due day that `dueDate` contradicts is stale: the user has edited the date.
   const dueDay =
-    day && (!dueDate || findNextOccurrence(day.dueDay, dueDate) === dueDate)
+    day && (!dueDate || createSchedule(dueDate, frequency, day.dueDay).getDate(0) === dueDate)
       ? day.dueDay
       : undefined;
 
-  const schedule = {
-    ...readTypeTerms(row, day?.isMonthly ?? false),
-    ...createAnchor({ dueDate, dueDay }, dueDate ?? today),
-  };
+  const anchor = dueDate && dueDay ? { dueDate, dueDay } : createAnchor({ dueDate, dueDay }, today);
+  const schedule = { ...typeTerms, ...anchor };
   if (schedule.type !== "one_time" && !schedule.dueDate) row.rejectCell("dueDate", "missing_value");
   return { schedule, isDueDateRelative: !dueDate && day !== undefined };
 }

@@ -16,8 +16,7 @@ import { MILLISECONDS_PER_HOUR } from "./wall-clock";
 interface FirstAlertInput {
   /** The date of the obligation's `nextDue`; absent for an undated debt. */
   nextDueDate: CalendarDate | undefined;
-  /** Lets a loan's maturity precede `nextDueDate`. */
-  terms?: LedgerTerms;
+  terms: LedgerTerms;
   preferences: Pick<Preferences, "reminderTime" | "reminderLeadDays">;
   currentTime: number;
 }
@@ -35,7 +34,7 @@ export function proposeFirstAlert({
     `${addDays(date, dayOffset)}T${reminderTime}`;
   if (!nextDueDate) return getAlertTime(today, 7);
 
-  const deadline = terms ? getDeadline(terms, nextDueDate) : nextDueDate;
+  const deadline = getDeadline(terms, nextDueDate);
   const leadAlertTime = getAlertTime(deadline, -reminderLeadDays);
   if (leadAlertTime > now) return leadAlertTime;
   if (deadline === today) return toLocalDateTime(currentTime + MILLISECONDS_PER_HOUR);

@@ -124,7 +124,9 @@ describe("proposeFirstAlert", () => {
     [undefined, "2027-01-07T10:00", "2027-01-14T09:00"],
   ])("for a due on %s at %s returns %s", (nextDueDate, now, expectedTime) => {
     const currentTime = new Date(now).getTime();
-    expect(proposeFirstAlert({ nextDueDate, preferences, currentTime })).toBe(expectedTime);
+    expect(proposeFirstAlert({ nextDueDate, terms: {}, preferences, currentTime })).toBe(
+      expectedTime,
+    );
   });
 
   it("counts the lead from a maturity that precedes the next due", () => {
