@@ -25,7 +25,7 @@ const notes = buildUnicodeText(LIMITS.notesLength);
 const termChanges = Array(LIMITS.termChangeCount).fill(FULL_RECORDS.obligations.termChanges[0]);
 const LARGEST_FIELDS = {
   users: { displayName: name },
-  obligations: { name, payee: name, notes, termChanges, successorId: "successor" },
+  obligations: { name, payee: name, notes, termChanges },
   payments: { method: name, note: notes },
   budgetEntries: { name },
 };

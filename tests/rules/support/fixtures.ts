@@ -32,6 +32,7 @@ const OBLIGATION = buildObligation("owner", {
   frequency: "monthly",
   endDate: "2027-12-31",
   termChanges: [{ fromIndex: 1, amount: 100, interestRatePct: 2.5 }],
+  successorId: "successor",
   installmentCount: 12,
   priorInstallmentCount: 0,
   interestRatePct: 1.5,
