@@ -81,7 +81,7 @@ test("Calendar, Progress, Analytics and Payment history show one household offli
     await expect(getByTestId(page, "progress-breakdown")).toHaveText(
       "Total debt₱10,500Paid so far−₱2,000Remaining₱8,500Debts cleared0 of 1",
     );
-    await getText(getByTestId(page, "progress-categories"), "Instalment").click();
+    await getText(getByTestId(page, "progress-categories"), "Installment").click();
     await expect(page.getByRole("dialog")).toContainText(/Remaining₱8,000.*Phone.*Feb 3/);
     await getButton(page.getByRole("dialog"), "Close").click();
     await getButton(page, "Back").click();
@@ -105,7 +105,7 @@ test("Calendar, Progress, Analytics and Payment history show one household offli
     );
     await getButton(page, "Previous month").click();
     await expect(getByTestId(page, "outflows")).toContainText(
-      /Instalment₱1,00067%.*Utility₱50033%/,
+      /Installment₱1,00067%.*Utility₱50033%/,
     );
     await getButton(page, "Back").click();
   });

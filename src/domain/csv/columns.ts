@@ -26,9 +26,9 @@ const FIELD_HEADERS = {
   dueDay: "Due day, day of month, takdang araw, araw ng bayad",
   endDate: "End date, cancellation date, maturity, maturity date, hanggang",
   installmentCount:
-    "Instalments, installments, instalment count, installment count, number of payments, months to pay, bilang ng hulog",
+    "Installments, instalments, instalment count, installment count, number of payments, months to pay, bilang ng hulog",
   priorInstallmentCount:
-    "Instalments paid earlier, instalments paid, installments paid, nabayarang hulog",
+    "Installments paid earlier, instalments paid, installments paid, nabayarang hulog",
   interestRate:
     "Monthly rate (%), monthly interest rate, interest rate per month, porsyento kada buwan",
   interestBasis: "Interest basis",

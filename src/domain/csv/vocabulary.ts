@@ -35,7 +35,7 @@ export function createVocabulary<Value extends string>(
 export const TYPE_VOCABULARY = createVocabulary<ObligationType>({
   one_time: "One-time, once, isang beses",
   recurring: "Recurring bill, recurring, monthly bill, regular na bayarin",
-  installment: "Instalments, instalment, installments, installment, hulugan, hinuhulugan",
+  installment: "Installments, installment, instalments, instalment, hulugan, hinuhulugan",
   monthly_interest: "Monthly interest, may buwanang tubo",
 });
 
@@ -46,7 +46,7 @@ export const CATEGORY_VOCABULARY = createVocabulary<Category>({
   utility:
     "Utility, utilities, bayarin sa bahay, electricity, kuryente, water, tubig, internet, wifi",
   subscription: "Subscription, subscriptions, streaming, entertainment, music, gaming",
-  installment: "Instalment, instalments, installment, installments, hulugan",
+  installment: "Installment, installments, instalment, instalments, hulugan",
   other: "Other, iba pa",
 });
 

@@ -85,7 +85,7 @@ export const common = {
     credit_card: "Credit card",
     utility: "Utility",
     subscription: "Subscription",
-    installment: "Instalment",
+    installment: "Installment",
     other: "Other",
   },
   frequencies: {
@@ -102,7 +102,7 @@ export const common = {
     gcash: "GCash",
     maya: "Maya",
     bank: "Bank",
-    payment_center: "Payment centre",
+    payment_center: "Payment center",
   },
   statuses: {
     active: "Active",

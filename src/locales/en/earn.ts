@@ -6,7 +6,8 @@ export const earn = {
     },
     unauthenticated: {
       title: "Sign in again to see your earnings",
-      message: "Your session has ended. Sign out in Settings, then sign back in.",
+      message: "Your session has ended. Enter your password to continue.",
+      action: "Sign in again",
     },
     failed: {
       title: "Your earnings didn't load",
@@ -51,7 +52,7 @@ export const earn = {
     availableOn: "Available on {{date}}",
     held: "In review. Available from {{date}} if approved",
   },
-  premium: { title: "About Premium", summary: "Daily backups, more colours and bird outfits" },
+  premium: { title: "About Premium", summary: "Daily backups, more colors and bird outfits" },
   terms: {
     title: "Program terms",
     notGuaranteedTitle: "Earnings are not guaranteed",

@@ -108,7 +108,7 @@ export const obligationForm = {
     ratePeriod: "This rate is",
     interestBasis: "Kind of interest",
     scheduledPayment: "Monthly payment",
-    scheduledPayment_government_loan: "Monthly amortisation",
+    scheduledPayment_government_loan: "Monthly amortization",
     frequency: "How often",
     dueMode: "When it's due",
     dueDay: "Due day of the month",
@@ -142,7 +142,7 @@ export const obligationForm = {
   types: {
     one_time: "One-time",
     recurring: "Recurring bill",
-    installment: "Instalments",
+    installment: "Installments",
     monthly_interest: "Monthly interest",
   },
   typeHints: {

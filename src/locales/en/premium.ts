@@ -18,7 +18,7 @@ export const premium = {
       title: "Automatic daily backups",
       description: "The latest 30 are kept in the cloud. Free accounts keep 3 manual backups.",
     },
-    accents: { title: "More colours", description: "Rose, bronze and graphite accents." },
+    accents: { title: "More colors", description: "Rose, bronze and graphite accents." },
     outfits: {
       title: "Outfits for your siloy",
       description: "A salakot, sampaguita or sunglasses.",

@@ -27,7 +27,7 @@ export const settings = {
     title: "Appearance",
     theme: "Theme",
     themes: { system: "System", light: "Light", dark: "Dark" },
-    accent: "Accent colour",
+    accent: "Accent color",
     accents: {
       blue: "Blue",
       green: "Green",
@@ -46,7 +46,7 @@ export const settings = {
       sunglasses: "Shades",
     },
     premiumOption: "{{name}}, with Premium",
-    premiumHint: "Colours and outfits with a lock come with Premium.",
+    premiumHint: "Colors and outfits with a lock come with Premium.",
     previewTitle: "Make Siloy yours",
     previewMessage: "Your choices follow you to every phone you sign in on.",
   },

@@ -1,14 +1,14 @@
 import type { Translation } from "@/locales/types";
 
 export const analytics: Translation<"analytics"> = {
-  linksTitle: "Magplano at magsuri",
+  linksTitle: "Plano at buod",
   titles: {
-    paydays: "Mga sweldo",
+    paydays: "Araw ng sweldo",
     calendar: "Kalendaryo",
     progress: "Progreso",
-    analytics: "Analytics",
+    analytics: "Buod ng pera",
     history: "Mga naibayad",
-    payoff: "Payoff plan",
+    payoff: "Plano sa pagbayad",
   },
   months: {
     previous: "Nakaraang buwan",
@@ -17,11 +17,11 @@ export const analytics: Translation<"analytics"> = {
   },
   terms: {
     income: "Kita",
-    expenses: "Mga gastusin",
+    expenses: "Mga gastos",
     payments: "Mga bayad",
     freeToSpend: "Puwedeng gastusin",
   },
-  dueGroup: "{{dueCount}} hulog, hanggang {{date}}",
+  dueGroup: "{{dueCount}} due, hanggang {{date}}",
   upcomingBills: "Mga paparating na bayarin",
   empty: {
     title: "Wala pang maipapakita",
@@ -29,7 +29,7 @@ export const analytics: Translation<"analytics"> = {
     action: "Magdagdag ng kita",
   },
   summary: {
-    noIncome: "Walang kita sa badyet mo para sa buwang ito. Ilagay ito para makita ang matitira.",
+    noIncome: "Walang kita sa budget mo para sa buwang ito. Ilagay ito para makita ang matitira.",
     leftOver: "Natira",
     moneyIn: "Pasok",
     moneyOut: "Labas",
@@ -52,7 +52,7 @@ export const analytics: Translation<"analytics"> = {
   calendar: {
     markers: {
       due: "Babayaran",
-      overdue: "Lampas na",
+      overdue: "Late na",
       paid: "Bayad na",
       waived: "Nilaktawan",
       payday: "Sweldo",
@@ -70,14 +70,14 @@ export const analytics: Translation<"analytics"> = {
     total: "Kabuuang utang",
     interest: "Nadagdag na interes",
     paid: "Nabayaran na",
-    waived: "Pinatawad o ibinawas",
+    waived: "Ibinawas o hindi na siningil",
     remaining: "Natitira",
     cleared: "Mga utang na tapos na",
     clearedCount: "{{clearedCount}} sa {{debtCount}}",
     summary: "Tapos na ang {{percent}}% ng {{amount}}",
     paidAmount: "{{amount}} bayad na",
     percentDone: "{{percent}}% tapos",
-    deadlines: "Mga paparating na deadline",
+    deadlines: "Mga paparating na due",
     byCategory: "Natitira kada kategorya",
     note: "Ngayong buwan lang ang bilang sa mga umuulit na bayarin. Hindi kasama ang pautang, naka-archive at naka-share sa iyo.",
     emptyTitle: "Wala pang progresong maipapakita",
@@ -87,8 +87,8 @@ export const analytics: Translation<"analytics"> = {
     search: "Maghanap ng bayad",
     youPaid: "Nagbayad ka ng {{amount}}",
     received: "Natanggap",
-    recordedBy: "Mula kay {{name}}",
-    recordedByOther: "Mula sa ibang miyembro",
+    recordedBy: "Itinala ni {{name}}",
+    recordedByOther: "Itinala ng ka-share",
     emptyTitle: "Wala pang bayad",
     emptyMessage: "Dito lalabas ang bawat bayad na itatala mo, kasama ang resibo.",
     emptyAction: "Tingnan ang mga bayarin",

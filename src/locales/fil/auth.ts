@@ -17,7 +17,7 @@ export const auth: Translation<"auth"> = {
     forgotPassword: "Nakalimutan ang password?",
     createAccount: "Gumawa ng account",
   },
-  signUp: { title: "Gumawa ng account", submit: "Gawin ang account", signIn: "May account na ako" },
+  signUp: { title: "Gumawa ng account", submit: "Mag-sign up", signIn: "May account na ako" },
   reset: {
     title: "I-reset ang password",
     message: "Ilagay ang email mo at padadalhan ka namin ng link para makapili ng bagong password.",
@@ -26,12 +26,12 @@ export const auth: Translation<"auth"> = {
   },
   errors: {
     passwordTooShort: "Gumamit ng hindi bababa sa {{minimum}} character.",
-    invalid_credentials: "Hindi magkatugma ang email at password. Pakisuri at subukan ulit.",
+    invalid_credentials: "Hindi magkatugma ang email at password. Paki-check at subukan ulit.",
     invalid_email: "Maglagay ng email, gaya ng pangalan@example.com.",
     email_in_use: "May account na ang email na iyan. Mag-sign in na lang.",
     too_many_requests: "Masyadong maraming subok. Maghintay ng ilang minuto, saka ulitin.",
     session_expired: "Mag-sign in ulit para makapagpatuloy.",
-    offline: "Hindi maabot ang Siloy. Tingnan ang koneksyon mo at subukan ulit.",
+    offline: "Hindi makakonekta sa Siloy. Tingnan ang koneksyon mo at subukan ulit.",
     unknown: "Hindi ito gumana. Pakisubukan ulit.",
   },
 };

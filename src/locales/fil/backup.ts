@@ -36,8 +36,8 @@ export const backup: Translation<"backup"> = {
   },
   safetyCopy: {
     message: "Nasa phone na ito ang kopya ng dati mong data hanggang mag-sign out ka.",
-    undo: { title: "Na-restore noong {{date}}", action: "I-undo ang restore" },
-    redo: { title: "Na-undo ang restore noong {{date}}", action: "Ibalik ang restore" },
+    undo: { title: "Na-restore noong {{date}}", action: "Bawiin ang restore" },
+    redo: { title: "Nabawi ang restore noong {{date}}", action: "Ibalik ang restore" },
   },
   steps: {
     syncing: "Kinukuha ang mga huling pagbabago…",
@@ -51,14 +51,14 @@ export const backup: Translation<"backup"> = {
     restore: {
       title: "I-restore ang backup na ito?",
       message:
-        "Babalik sa petsang ito ang mga record at setting mo sa lahat ng device mo. Hindi gagalawin ang mga utang na naka-share sa iyo at ang mga bayad ng iba. Puwede mo itong i-undo pagkatapos.",
+        "Babalik sa petsang ito ang mga record at setting mo sa lahat ng device mo. Hindi gagalawin ang mga utang na naka-share sa iyo at ang mga bayad ng iba. Puwede mo itong bawiin pagkatapos.",
       confirm: "I-restore",
     },
     undo: {
-      title: "I-undo ang restore?",
+      title: "Bawiin ang restore?",
       message:
         "Babalik ang mga record at setting mo sa ayos nila bago ang restore, sa lahat ng device mo. Mawawala rin ang mga binago mo mula noon.",
-      confirm: "I-undo ang restore",
+      confirm: "Bawiin ang restore",
     },
     savedOn: "Na-save noong",
     counts: {
@@ -74,11 +74,11 @@ export const backup: Translation<"backup"> = {
     share: "{{name}}, kay {{email}}",
     inviteAgain: "Kung magbago ang isip mo, kailangan mo silang imbitahan ulit.",
     unsynced:
-      "Hindi pa ganap na naka-sync ang phone na ito. Maaaring manatili ang mga huling pagbabago sa iba mong device.",
+      "Hindi pa tapos mag-sync ang phone na ito. Baka maiwan ang mga huling pagbabago sa iba mong device.",
   },
   results: {
     restored: "Na-restore ang backup",
-    undone: "Na-undo ang restore",
+    undone: "Nabawi ang restore",
     unchanged: "Tugma na ang lahat sa backup na ito",
     withoutReceipts_one: "Na-restore, maliban sa {{count}} litrato ng resibong hindi na-upload",
     withoutReceipts_other:
@@ -106,7 +106,7 @@ export const backup: Translation<"backup"> = {
     expired: "Napalitan na ito ng mas bagong backup. Hilahin pababa para i-refresh ang listahan.",
     pull_incomplete:
       "Hindi pa tapos ma-download ang account mo sa phone na ito. Kumonekta sa internet at subukan ulit.",
-    offline: "Hindi maabot ng Siloy ang cloud. Tingnan ang koneksyon mo at subukan ulit.",
+    offline: "Hindi makakonekta ang Siloy sa cloud. Tingnan ang koneksyon mo at subukan ulit.",
     receipts_offline:
       "May mga litrato ng resibo na kailangang i-download. Kumonekta sa internet at subukan ulit.",
     backupJsonBytes: "Lampas sa limit na {{limit}} ang mga record nito.",

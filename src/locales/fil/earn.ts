@@ -9,7 +9,8 @@ export const earn: Translation<"earn"> = {
     },
     unauthenticated: {
       title: "Mag-sign in ulit para makita ang kita mo",
-      message: "Tapos na ang session mo. Mag-sign out sa Settings, saka mag-sign in ulit.",
+      message: "Tapos na ang session mo. Ilagay ang password mo para magpatuloy.",
+      action: "Mag-sign in ulit",
     },
     failed: {
       title: "Hindi na-load ang kita mo",
@@ -69,7 +70,7 @@ export const earn: Translation<"earn"> = {
     commission:
       "Kikita ka ng {{amount}} nang isang beses bawat kaibigan, sa una niyang bayad ng Premium.",
     release:
-      "Pending ang komisyon nang {{dayCount}} araw. Makakansela ito kung ma-refund ang kaibigan mo sa panahong iyon.",
+      "Pending ang komisyon nang {{dayCount}} araw. Mawawala ito kung ma-refund ang kaibigan mo sa panahong iyon.",
     review:
       "Kapag lampas {{limit}} komisyon sa isang araw, susuriin muna namin ang sobra. Walang kita sa peke o inulit na account.",
     payout: "Mula {{minimum}} ang payout, paisa-isa, papunta sa mobile wallet, bangko o e-wallet.",
@@ -77,7 +78,7 @@ export const earn: Translation<"earn"> = {
   },
   referral: {
     malformed:
-      "May 8 letra at numero ang code, at walang 0, 1, I, L o O. Pakisuri, o iwanang blangko.",
+      "May 8 letra at numero ang code, at walang 0, 1, I, L o O. Paki-check, o iwanang blangko.",
     applied: "Nailagay na ang referral code na {{code}}",
     refusedTitle: "Hindi nailagay ang code na {{code}}",
     accountKept: "Handa pa rin ang account mo.",
@@ -132,7 +133,7 @@ export const earn: Translation<"earn"> = {
     openMessage:
       "Sasabihan ka namin kapag naipadala na. Puwede ka nang mag-request ulit pagkatapos.",
     offline:
-      "Hindi maabot ang Siloy. Tingnan ang koneksyon mo at subukan ulit. Hindi madodoble ang request.",
+      "Hindi makakonekta sa Siloy. Tingnan ang koneksyon mo at subukan ulit. Hindi madodoble ang request.",
     failed: "Hindi natuloy ang request mo. Pakisubukan ulit.",
     refusals: {
       payout_open: "May payout ka pang parating. Mag-request ulit kapag naipadala na ito.",

@@ -15,7 +15,7 @@ export const home: Translation<"home"> = {
     severalOverdue: "{{count}} ang late na, {{amount}} lahat. Unahin natin ang {{name}}.",
     shortfall:
       "Baka kulangin ng {{amount}} ang sweldo ng {{date}}. Silipin ang Araw ng sweldo para makapaghanda.",
-    overBudget: "Kulang ng {{amount}} ang kita ngayong buwan. Tingnan natin ang badyet.",
+    overBudget: "Kulang ng {{amount}} ang kita ngayong buwan. Tingnan natin ang budget.",
     dueToday: "Ngayon ang due ng {{name}}: {{amount}}.",
     dueSoon: "Sa {{date}} ang due ng {{name}}. Magtabi na ng {{amount}}.",
     onTrack: "Ayos ang takbo mo. Susunod ang {{name}} sa {{date}}.",

@@ -1,7 +1,7 @@
 import type { Translation } from "@/locales/types";
 
 export const obligations: Translation<"obligations"> = {
-  title: "Mga bayarin",
+  title: "Bayarin",
   tabsLabel: "Aling mga utang at bayarin",
   tabs: {
     active: "Aktibo",
@@ -10,11 +10,11 @@ export const obligations: Translation<"obligations"> = {
     archived: "Naka-archive",
   },
   search: "Maghanap",
-  searchField: "Pangalan, inutangan o tala",
+  searchField: "Pangalan, inutangan o note",
   closeSearch: "Isara ang paghahanap",
   people: "Mga tao",
   filter: {
-    title: "Salain at ayusin",
+    title: "I-filter at ayusin",
     category: "Kategorya",
     allCategories: "Lahat",
     sort: "Ayusin ayon sa",

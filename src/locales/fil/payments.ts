@@ -21,7 +21,7 @@ export const payments: Translation<"payments"> = {
   },
   receivable: {
     addCharge: "Dagdagan ang utang",
-    chargeHint: "Dagdag na pautang, o tubong napagkasunduan.",
+    chargeHint: "Dagdag na pautang, o interes na napagkasunduan.",
     waive: "Huwag nang singilin ang bahagi",
     waiverHint: "Ang bahaging hindi mo na sisingilin. Hindi ito bibilanging natanggap.",
     close: "Huwag nang singilin ang natitira",
@@ -35,8 +35,8 @@ export const payments: Translation<"payments"> = {
     otherMethod: "Iba pa",
     customMethod: "Ibang paraan",
     customMethodPlaceholder: "Kaltas sa sweldo, padala…",
-    note: "Tala",
-    notePlaceholder: "Reference number (opsyonal)",
+    note: "Note",
+    notePlaceholder: "Ref. no. (opsyonal)",
   },
   suggestions: {
     due: "{{amount}} na due",
@@ -56,7 +56,7 @@ export const payments: Translation<"payments"> = {
     title: "Sobra ito ng {{difference}} sa natitira",
     message: "{{expected}} na lang ang babayaran, pero {{paid}} ang bayad na ito.",
     confirm: "I-save bilang sobrang bayad",
-    fee: "Tubo o fee ang sobra",
+    fee: "Interes o fee ang sobra",
   },
   billDifference: {
     title: "Iba ba ang bill ngayon?",
@@ -93,14 +93,14 @@ export const payments: Translation<"payments"> = {
   correction: {
     action: "Itama",
     payment: "Itama ang bayad",
-    adjustment: "Itama ang tala",
+    adjustment: "Itama ang record",
     done: "Naitama na",
   },
   adjustment: {
     billDateHint: "Idadagdag ito sa unang due mula sa petsang ito.",
     newDueDate: "Bagong due date",
     newDueDateHint: "Bayad na ito nang buo, kaya may sariling due date ang bagong halaga.",
-    notePlaceholder: "Para saan ito (opsyonal)",
+    notePlaceholder: "Para saan (opsyonal)",
     chargeSaved: "Naidagdag ang {{amount}}",
     waiverSaved: "Naibawas ang {{amount}}",
   },

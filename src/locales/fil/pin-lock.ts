@@ -5,7 +5,7 @@ export const pinLock: Translation<"pinLock"> = {
   on: "Naka-on",
   off: "Naka-off",
   clearedBySignIn:
-    "Natanggal ang PIN mo nang mag-sign in ka. Puwede kang maglagay ng bago sa Settings.",
+    "Naalis ang PIN mo nang mag-sign in ka. Puwede kang maglagay ng bago sa Settings.",
   settings: {
     enabled: "Naka-on ang PIN mo",
     disabled: "Panatilihing pribado ang usapang pera",
@@ -18,17 +18,17 @@ export const pinLock: Translation<"pinLock"> = {
   actions: {
     set: "Maglagay ng PIN",
     change: "Palitan ang PIN",
-    remove: "Tanggalin ang PIN",
+    remove: "Alisin ang PIN",
     biometrics: "Fingerprint o mukha",
   },
   results: {
     set: "May PIN ka na",
     change: "Napalitan ang PIN",
-    remove: "Natanggal ang PIN",
+    remove: "Naalis ang PIN",
     biometrics: "Puwede nang mag-unlock gamit ang fingerprint o mukha",
   },
   steps: {
-    current: { title: "Ilagay ang PIN mo ngayon", hint: "Para makumpirmang ikaw ito." },
+    current: { title: "Ilagay ang kasalukuyang PIN", hint: "Para makumpirmang ikaw ito." },
     choose: {
       title: "Pumili ng bagong PIN",
       hint: "Pumili ng 4 na numerong hindi mahuhulaan ng iba.",
@@ -56,7 +56,7 @@ export const pinLock: Translation<"pinLock"> = {
   forgotten: {
     title: "Nakalimutan ang PIN mo?",
     message:
-      "Mag-sign out, saka mag-sign in gamit ang password para matanggal ito. Kailangan ng internet para doon. Walang mawawala, kahit ang mga hindi pa naka-sync.",
+      "Mag-sign out, saka mag-sign in gamit ang password para maalis ito. Kailangan ng internet para doon. Walang mawawala, kahit ang mga hindi pa naka-sync.",
   },
   unreadable: {
     title: "Hindi ma-check ng Siloy ang PIN mo",

@@ -5,7 +5,7 @@ export const premium: Translation<"premium"> = {
   pitch: {
     heading: "Para mas panatag ka",
     message:
-      "Laging libre ang mga utang, paalala, sharing at budget. May kaunting dagdag ang Premium.",
+      "Laging libre ang mga utang, paalala, pag-share at budget. May kaunting dagdag ang Premium.",
   },
   subscribed: {
     heading: "Naka-Premium ka",
@@ -37,15 +37,15 @@ export const premium: Translation<"premium"> = {
     message:
       "Hindi mabibili ang Premium sa phone na ito sa ngayon. Gumagana pa rin ang lahat ng iba pa sa Siloy.",
   },
-  offerFailed: "Hindi maabot ang store para makuha ang presyo. Tingnan ang koneksyon mo.",
+  offerFailed: "Hindi makakonekta sa store para makuha ang presyo. Tingnan ang koneksyon mo.",
   outcomes: {
     subscribed: "Naka-on na ang Premium. Salamat!",
-    cancelled: "Kinansela ang pagbili. Hindi ka siningil.",
+    cancelled: "Na-cancel ang pagbili. Hindi ka siningil.",
     failed: "Hindi natuloy ang pagbili. Subukan ulit, o i-restore ang mga binili kung nasingil ka.",
     unverified:
       "Kinukumpirma pa namin ang binili mo. Kusa itong matatapos kapag online ka na, kaya huwag nang magbayad ulit.",
     not_subscribed: "Walang aktibong subscription ang store account na ito.",
-    restore_failed: "Hindi masuri ang mga binili mo. Tingnan ang koneksyon mo at subukan ulit.",
+    restore_failed: "Hindi ma-check ang mga binili mo. Tingnan ang koneksyon mo at subukan ulit.",
     invalid_receipt:
       "Hindi kinumpirma ng store ang pagbiling ito. Kung nasingil ka, humingi ng refund sa store.",
     receipt_claimed:

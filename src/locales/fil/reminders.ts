@@ -6,7 +6,7 @@ export const reminders: Translation<"reminders"> = {
     recordPayment: "Itala ang bayad",
     snooze: "I-snooze nang 1 oras",
     reminderChannel: "Mga paalala sa bayarin",
-    noticeChannel: "Sharing at kita",
+    noticeChannel: "Pag-share at kita",
   },
   alert: {
     hiddenAmount: "bayad",
@@ -34,7 +34,7 @@ export const reminders: Translation<"reminders"> = {
   permission: {
     promptTitle: "Puwede ka bang paalalahanan ng Siloy?",
     promptMessage:
-      "Gumagamit ang Siloy ng notifications para maabisuhan ka bago ang due date, kahit sarado ang app o offline ka.",
+      "Gumagamit ang Siloy ng notifications para masabihan ka bago ang due date, kahit sarado ang app o offline ka.",
     allow: "Payagan ang notifications",
     notNow: "Mamaya na",
     deniedTitle: "Naka-off ang notifications",

@@ -2,15 +2,15 @@ import type { Translation } from "@/locales/types";
 
 export const settings: Translation<"settings"> = {
   sections: {
-    preferences: "Mga kagustuhan",
+    preferences: "Ayos ng app",
     data: "Data mo",
-    support: "Suporta",
+    support: "Tulong at impormasyon",
     account: "Account at seguridad",
   },
   links: {
     premium: "Premium",
     reminders: "Mga paalala",
-    invites: "Mga imbitasyon",
+    invites: "Mga invite",
     backup: "Backup at restore",
     importExport: "Import at export",
     help: "Tulong",
@@ -51,7 +51,7 @@ export const settings: Translation<"settings"> = {
     title: "Wika",
     options: { system: "Wika ng phone", en: "English", fil: "Filipino" },
   },
-  haptics: { title: "Haptics", description: "Mahinang vibrate sa bawat pindot" },
+  haptics: { title: "Vibration", description: "Mahinang vibrate sa bawat pindot" },
   sync: {
     statuses: {
       synced: "Naka-sync na lahat",
@@ -111,7 +111,7 @@ export const settings: Translation<"settings"> = {
           "Mananatili ang mga bayad at resibong itinala mo sa utang ng iba, para tama ang balanse nila.",
       },
       subscription: {
-        title: "Hindi nakakansela ang subscription",
+        title: "Tuloy pa rin ang subscription",
         description: "Kung nagbabayad ka ng Premium, i-cancel ito sa App Store o Google Play.",
       },
     },
@@ -121,7 +121,7 @@ export const settings: Translation<"settings"> = {
     confirmTitle: "Tuluyan nang burahin ang account mo?",
     confirm: "Tuluyang burahin",
     payoutOpen:
-      "May payout ka pang pinoproseso. Mabubura mo ang account kapag naipadala o na-reject na ito.",
+      "May payout ka pang pinoproseso. Mabubura mo ang account kapag naipadala na ito o hindi tinanggap.",
     deleted: "Nabura na ang account mo, pati ang data nito sa phone na ito.",
   },
 };

@@ -14,7 +14,7 @@ export const sharing: Translation<"sharing"> = {
     revoked: "Inalis",
   },
   section: {
-    title: "Naka-share kay",
+    title: "Mga ka-share",
     invite: "Mag-invite",
     emptyTitle: "Ikaw lang ang nakakakita nito",
     emptyMessage: "I-invite ang pamilya para hindi madoble ang bayad",
@@ -28,15 +28,16 @@ export const sharing: Translation<"sharing"> = {
     suggestions: "Mga na-invite mo na dati",
     role: "I-invite bilang",
     roleHints: {
-      viewer: "Kita niya ang balanse, notes, history at resibo, pero wala siyang mababago.",
-      payer: "Kita niya ang balanse, notes, history at resibo, at puwede siyang magtala ng bayad.",
+      viewer: "Makikita niya ang balanse, notes, history at resibo, pero wala siyang mababago.",
+      payer:
+        "Makikita niya ang balanse, notes, history at resibo, at puwede siyang magtala ng bayad.",
     },
-    others: "I-share din ang ibang utang at bill",
+    others: "I-share din ang ibang utang at bayarin",
     selected: "{{selectedCount}} ang napili",
-    search: "Hanapin sa pangalan",
+    search: "Maghanap ng pangalan",
     noMatches: "Walang may ganyang pangalan.",
     selectAll: "Piliin lahat",
-    selectNone: "I-clear",
+    selectNone: "Alisin lahat",
     preview: "Makikita niya ito sa Mga invite sa Siloy, kahit mamaya pa siya mag-sign up.",
     previewMany: "Isang invite para sa {{name}} at {{otherCount}} pa.",
     submit: "Ipadala ang invite",
@@ -76,7 +77,7 @@ export const sharing: Translation<"sharing"> = {
   },
   invites: {
     title: "Mga invite",
-    several: "{{itemCount}} utang at bill",
+    several: "{{itemCount}} utang at bayarin",
     from: {
       viewer: "In-invite ka ni {{person}} na tumingin",
       payer: "In-invite ka ni {{person}} na tumingin at magtala ng bayad",
@@ -89,14 +90,14 @@ export const sharing: Translation<"sharing"> = {
     declineMessage: "Makikita ni {{person}} na tumanggi ka, at puwede ka niyang i-invite ulit.",
     declined: "Tinanggihan ang invite",
     emptyTitle: "Walang naghihintay na invite",
-    emptyMessage: "Kapag may nag-share ng utang o bill sa {{email}}, lalabas ito rito.",
+    emptyMessage: "Kapag may nag-share ng utang o bayarin sa {{email}}, lalabas ito rito.",
     openShared: "Tingnan ang naka-share sa akin",
     retry: "Subukan ulit",
   },
   verification: {
     title: "I-verify ang email mo para makita ang mga invite",
     message:
-      "Buksan ang link na ipinadala namin sa {{email}}, at tingnan din ang spam. Para hindi makita ng basta gumamit ng email mo ang mga bill ng pamilya ninyo.",
+      "Buksan ang link na ipinadala namin sa {{email}}, at tingnan din ang spam. Para hindi makita ng basta gumamit ng email mo ang mga bayarin ng pamilya ninyo.",
     check: "Na-verify ko na ang email ko",
     resend: "Ipadala ulit ang link",
     resent: "Naipadala ang link sa {{email}}",
@@ -112,15 +113,15 @@ export const sharing: Translation<"sharing"> = {
     undo: "Bawiin ang isa",
     undoTitle: "Aling bayad ang babawiin?",
     undoMessage:
-      "Bawiin kung nadoble lang ang tala o na-refund na. Kung dalawang beses talagang nabayaran, panatilihin ito.",
+      "Bawiin kung nadoble lang ang record o na-refund na. Kung dalawang beses talagang nabayaran, panatilihin ito.",
   },
   errors: {
     self_invite: "Sarili mong email iyan. Ilagay ang email ng ii-invite mo.",
     duplicate_invite: "Na-invite mo na siya rito.",
     member_limit:
-      "Hanggang {{memberCount}} tao lang ang puwedeng ka-share sa isang utang o bill. Mag-alis muna ng isa.",
+      "Hanggang {{memberCount}} tao lang ang puwedeng ka-share sa isang utang o bayarin. Mag-alis muna ng isa.",
     daily_limit: "Hanggang {{dailyInviteCount}} invite lang bawat araw. Subukan ulit bukas.",
-    requestSize: "Hanggang {{limit}} utang at bill lang sa isang invite.",
+    requestSize: "Hanggang {{limit}} utang at bayarin lang sa isang invite.",
     unverified_email: "I-verify muna ang email mo.",
     share_ended: "Wala na ang invite na ito.",
     offline: "Kailangan ng internet para sa pag-share. Kumonekta at subukan ulit.",

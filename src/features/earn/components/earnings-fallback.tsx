@@ -1,5 +1,7 @@
 import type { ReactElement } from "react";
 
+import { router } from "expo-router";
+
 import type { UseQueryResult } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 
@@ -25,10 +27,17 @@ export function EarningsFallback({
       pose={isOffline ? "calm" : "overdue"}
       title={t(`states.${state}.title`)}
       message={t(`states.${state}.message`)}
-      action={{
-        label: t("common:actions.retry"),
-        onPress: () => failedQueries.forEach((query) => query.refetch()),
-      }}
+      action={
+        state === "unauthenticated"
+          ? {
+              label: t("states.unauthenticated.action"),
+              onPress: () => router.navigate("/resume-sync"),
+            }
+          : {
+              label: t("common:actions.retry"),
+              onPress: () => failedQueries.forEach((query) => query.refetch()),
+            }
+      }
     />
   );
 }
