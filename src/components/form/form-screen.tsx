@@ -1,6 +1,8 @@
 import type { ReactElement } from "react";
 
 import { useTranslation } from "react-i18next";
+import { useKeyboardState } from "react-native-keyboard-controller";
+import { useUnistyles } from "react-native-unistyles";
 
 import { Screen, type ScreenProps } from "@/components/layout/screen";
 import { AppText } from "@/components/ui/app-text";
@@ -8,6 +10,9 @@ import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 
 import type { FormSubmission } from "./use-app-form";
+
+/** With less height above the keyboard, the preview scrolls with the fields and leaves them room. */
+const PINNED_PREVIEW_HEIGHT = 400;
 
 interface SubmitButtonProps {
   form: FormSubmission;
@@ -46,23 +51,33 @@ export function FormScreen({
   submitLabel,
   isDestructive,
   preview,
+  children,
   ...screenProps
 }: FormScreenProps): ReactElement {
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const { screen, fontScale } = useUnistyles().rt;
+  const isPreviewPinned = (screen.height - keyboardHeight) / fontScale >= PINNED_PREVIEW_HEIGHT;
+  const previewText = !!preview && (
+    <AppText
+      variant="footnote"
+      color="muted"
+      align="center"
+      aria-live="polite"
+      testID="form-preview"
+    >
+      {preview}
+    </AppText>
+  );
   const footer = (
     <>
-      {!!preview && (
-        <AppText
-          variant="footnote"
-          color="muted"
-          align="center"
-          aria-live="polite"
-          testID="form-preview"
-        >
-          {preview}
-        </AppText>
-      )}
+      {isPreviewPinned && previewText}
       <SubmitButton form={form} submitLabel={submitLabel} isDestructive={isDestructive} />
     </>
   );
-  return <Screen kind="modal" {...screenProps} footer={footer} />;
+  return (
+    <Screen kind="modal" {...screenProps} footer={footer}>
+      {children}
+      {!isPreviewPinned && previewText}
+    </Screen>
+  );
 }

@@ -7,6 +7,7 @@ import { StyleSheet, useUnistyles } from "react-native-unistyles";
 
 import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
+import { getMaximumFontScale } from "@/styles/text-scale";
 
 import { InputBody } from "./field";
 
@@ -39,6 +40,7 @@ export function TextBox({
       <TextInput
         aria-label={label}
         placeholderTextColor={theme.colors.muted}
+        maxFontSizeMultiplier={getMaximumFontScale(isLarge ? "display" : "body")}
         {...inputProps}
         onFocus={(event) => {
           setIsFocused(true);

@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, useState } from "react";
 
-import { type FieldValues, useController } from "react-hook-form";
+import { type FieldValues, useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { AppText } from "@/components/ui/app-text";
@@ -8,6 +8,9 @@ import { IconButton } from "@/components/ui/icon-button";
 
 import { type BoundFieldProps, Field } from "./field";
 import { TextBox, type TextBoxProps } from "./text-box";
+
+/** The most characters that a large input shows on a narrow screen. */
+const LARGE_AMOUNT_LENGTH = 10;
 
 interface TextFieldProps<Values extends FieldValues, Output>
   extends BoundFieldProps<Values, Output>, Omit<TextBoxProps, "value" | "onChangeText" | "ref"> {
@@ -45,12 +48,23 @@ export function TextField<Values extends FieldValues, Output>({
 export function AmountField<Values extends FieldValues, Output>(
   props: TextFieldProps<Values, Output>,
 ): ReactElement {
+  const text: string = useWatch({ control: props.control, name: props.name });
+  const isLarge = props.isLarge && text.length <= LARGE_AMOUNT_LENGTH;
   const prefix = (
-    <AppText variant={props.isLarge ? "title" : "body"} color="muted" aria-hidden>
+    <AppText variant={isLarge ? "title" : "body"} color="muted" aria-hidden>
       ₱
     </AppText>
   );
-  return <TextField inputMode="decimal" prefix={prefix} selectTextOnFocus {...props} />;
+  return (
+    <TextField
+      inputMode="decimal"
+      prefix={prefix}
+      placeholder={isLarge ? "0" : undefined}
+      selectTextOnFocus
+      {...props}
+      isLarge={isLarge}
+    />
+  );
 }
 
 export function EmailField<Values extends FieldValues, Output>(

@@ -14,6 +14,10 @@ import { closeScreen } from "@/lib/navigation";
 
 import { ContentColumn } from "./content-column";
 
+/** The header does not scroll, so its text grows less than the content's. */
+const MAXIMUM_FONT_SCALE = 1.2;
+const LONG_TITLE_LENGTH = 32;
+
 export interface ScreenFrameProps {
   title: string;
   /** `tab` has a large title, `detail` a back button and `modal` a close button. */
@@ -40,6 +44,7 @@ export function ScreenFrame({
   const { t } = useTranslation();
   const isTab = kind === "tab";
   const align = isTab ? "left" : "center";
+  const detailVariant = title.length >= LONG_TITLE_LENGTH ? "footnoteStrong" : "heading";
   return (
     <View style={styles.screen} testID={testID}>
       <ContentColumn style={styles.header}>
@@ -51,15 +56,25 @@ export function ScreenFrame({
         )}
         <Column gap="none" isFlexible>
           {!!eyebrow && (
-            <AppText variant="label" color="muted" align={align}>
+            <AppText
+              variant="label"
+              color="muted"
+              align={align}
+              maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
+            >
               {eyebrow}
             </AppText>
           )}
-          <AppText variant={isTab ? "title" : "heading"} align={align} role="heading">
+          <AppText
+            variant={isTab ? "title" : detailVariant}
+            align={align}
+            maxFontSizeMultiplier={isTab ? 1 : MAXIMUM_FONT_SCALE}
+            role="heading"
+          >
             {title}
           </AppText>
         </Column>
-        <Row justify="flex-end" style={!isTab && styles.actions}>
+        <Row justify="flex-end" style={styles.actions}>
           {headerActions}
         </Row>
       </ContentColumn>
@@ -89,7 +104,7 @@ const styles = StyleSheet.create((theme, runtime) => ({
     paddingTop: theme.spacing.lg,
     paddingBottom: theme.spacing.md,
   },
-  actions: { minWidth: theme.size.touchTarget },
+  actions: { minWidth: theme.size.touchTarget, minHeight: theme.size.touchTarget },
   addButton: {
     position: "absolute",
     right: theme.spacing.gutter,

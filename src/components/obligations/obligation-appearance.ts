@@ -26,7 +26,7 @@ export const TEMPLATE_ICONS: Record<TemplateId, IconName> = {
   government_loan: "business-outline",
   five_six: "today-outline",
   sangla: "diamond-outline",
-  paluwagan: "people-circle-outline",
+  paluwagan: "pie-chart-outline",
   utang: "people-outline",
   pautang: "hand-left-outline",
 };

@@ -4,15 +4,8 @@ import { Text, type TextProps } from "react-native";
 
 import { StyleSheet } from "react-native-unistyles";
 
+import { getMaximumFontScale } from "@/styles/text-scale";
 import type { ColorName, TextVariant } from "@/styles/themes";
-
-/** Large variants are legible already, and would otherwise push amounts off a narrow screen. */
-const MAXIMUM_FONT_SCALES: Partial<Record<TextVariant, number>> = {
-  display: 1.1,
-  title: 1.3,
-  figure: 1.3,
-  tab: 1.1,
-};
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -29,7 +22,7 @@ export function AppText({
 }: AppTextProps): ReactElement {
   return (
     <Text
-      maxFontSizeMultiplier={MAXIMUM_FONT_SCALES[variant] ?? 2}
+      maxFontSizeMultiplier={getMaximumFontScale(variant)}
       // React Native's Text does not translate `aria-live`.
       accessibilityLiveRegion={props["aria-live"] === "off" ? "none" : props["aria-live"]}
       {...props}

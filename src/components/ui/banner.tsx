@@ -51,7 +51,7 @@ export function Banner({
         {actions && (
           <Row gap="none" isWrapping style={styles.actions}>
             {actions.map((action) => (
-              <Button key={action.label} variant="link" {...action} />
+              <Button key={action.label} variant="link" align="left" {...action} />
             ))}
           </Row>
         )}

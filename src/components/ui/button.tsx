@@ -22,6 +22,8 @@ const VARIANT_COLORS: Record<
   link: { content: "accent" },
 };
 
+const JUSTIFICATIONS = { left: "flex-start", center: "center", right: "flex-end" } as const;
+
 /** A labelled action that a container renders as its own kind of button. */
 export interface Action {
   label: string;
@@ -35,6 +37,8 @@ interface ButtonProps extends Action, Pick<TouchableProps, "disabled" | "testID"
   isBusy?: boolean;
   /** Shares a row's width with its siblings. */
   isFlexible?: boolean;
+  /** Places the label of a link at the edge that it shares with the text around it. */
+  align?: keyof typeof JUSTIFICATIONS;
 }
 
 export function Button({
@@ -43,6 +47,7 @@ export function Button({
   icon,
   isBusy,
   isFlexible,
+  align = "center",
   disabled,
   ...props
 }: ButtonProps): ReactElement {
@@ -54,7 +59,7 @@ export function Button({
       aria-busy={isBusy}
       style={[
         styles.button(variant),
-        variant === "link" && styles.link,
+        variant === "link" && styles.link(align),
         isFlexible && styles.flexible,
       ]}
     >
@@ -66,7 +71,7 @@ export function Button({
       <AppText
         variant={variant === "link" ? "footnoteStrong" : "bodyStrong"}
         color={color}
-        align="center"
+        align={align}
       >
         {label}
       </AppText>
@@ -74,7 +79,7 @@ export function Button({
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
+const styles = StyleSheet.create((theme, runtime) => ({
   button: (variant: ButtonVariant) => {
     const { background, border } = VARIANT_COLORS[variant];
     return {
@@ -92,10 +97,12 @@ const styles = StyleSheet.create((theme) => ({
       backgroundColor: background ? theme.colors[background] : "transparent",
     };
   },
-  link: {
+  link: (align: keyof typeof JUSTIFICATIONS) => ({
+    justifyContent: JUSTIFICATIONS[align],
     minHeight: theme.size.touchTarget,
     minWidth: theme.size.touchTarget,
     paddingHorizontal: 0,
-  },
-  flexible: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+    borderWidth: 0,
+  }),
+  flexible: { flexGrow: 1, flexShrink: 1, flexBasis: 130 * runtime.fontScale },
 }));

@@ -48,5 +48,6 @@ const styles = StyleSheet.create((theme) => ({
     justifyContent: "space-between",
     gap: theme.spacing.sm,
     minHeight: theme.size.touchTarget,
+    paddingVertical: theme.spacing.sm,
   },
 }));

@@ -4,20 +4,34 @@ import { View } from "react-native";
 
 import { StyleSheet } from "react-native-unistyles";
 
+import { isTextOversized } from "@/styles/text-scale";
 import type { Tone } from "@/styles/themes";
 
 import { Icon, type IconName } from "./icon";
 
-export function IconTile({ name, tone = "accent" }: { name: IconName; tone?: Tone }): ReactElement {
+interface IconTileProps {
+  name: IconName;
+  tone?: Tone;
+  /** Hides the tile when the text beside it needs the whole width. */
+  isOptional?: boolean;
+}
+
+export function IconTile({
+  name,
+  tone = "accent",
+  isOptional = false,
+}: IconTileProps): ReactElement {
   return (
-    <View style={styles.tile(tone)}>
+    <View style={styles.tile(tone, isOptional)}>
       <Icon name={name} color={tone} />
     </View>
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
-  tile: (tone: Tone) => ({
+const styles = StyleSheet.create((theme, runtime) => ({
+  tile: (tone: Tone, isOptional: boolean) => ({
+    display:
+      isOptional && isTextOversized(runtime.screen.width, runtime.fontScale) ? "none" : "flex",
     width: theme.size.tile,
     height: theme.size.tile,
     borderRadius: theme.radius.tile,

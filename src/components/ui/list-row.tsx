@@ -4,12 +4,16 @@ import { View } from "react-native";
 
 import { StyleSheet } from "react-native-unistyles";
 
+import { isTextOversized } from "@/styles/text-scale";
 import type { ColorName, Tone } from "@/styles/themes";
 
 import { AppText } from "./app-text";
 import { Icon, type IconName } from "./icon";
 import { IconTile } from "./icon-tile";
 import { Touchable } from "./touchable";
+
+/** From this many characters on, a text takes more of the width before the right column wraps. */
+const LONG_TEXT_LENGTH = 32;
 
 export interface ListRowProps {
   icon?: IconName;
@@ -22,6 +26,8 @@ export interface ListRowProps {
   /** The right column's second line, usually a date. `detailColor` also makes it bold. */
   detail?: string;
   detailColor?: ColorName;
+  /** The start of a user's note, below the subtitle or in place of a missing one. */
+  note?: string;
   /** A line below both columns. */
   footer?: ReactNode;
   /** A separate control at the end of the row, outside its pressable area. */
@@ -42,6 +48,7 @@ export function ListRow({
   valueColor,
   detail,
   detailColor,
+  note,
   footer,
   accessory,
   hasChevron,
@@ -49,36 +56,48 @@ export function ListRow({
   onLongPress,
   testID,
 }: ListRowProps): ReactElement {
+  const secondLine = subtitle || note || "";
   const content = (
     <>
-      {icon && <IconTile name={icon} tone={tone} />}
+      {icon && <IconTile name={icon} tone={tone} isOptional />}
       <View style={styles.lines}>
         <View style={styles.line}>
-          <AppText variant="bodyStrong" style={styles.leading}>
+          <AppText variant="bodyStrong" style={styles.leading(title.length >= LONG_TEXT_LENGTH)}>
             {title}
           </AppText>
           {!!value && (
-            <AppText variant="bodyStrong" color={valueColor}>
+            <AppText variant="bodyStrong" color={valueColor} style={styles.trailing}>
               {value}
             </AppText>
           )}
         </View>
-        {!!(subtitle || detail) && (
+        {!!(secondLine || detail) && (
           <View style={styles.line}>
-            <AppText variant="caption" color="muted" style={styles.leading}>
-              {subtitle}
+            <AppText
+              variant="caption"
+              color="muted"
+              numberOfLines={subtitle ? undefined : 1}
+              style={styles.leading(secondLine.length >= LONG_TEXT_LENGTH)}
+            >
+              {secondLine}
             </AppText>
             {!!detail && (
               <AppText
                 variant={detailColor ? "captionStrong" : "caption"}
                 color={detailColor ?? "muted"}
+                style={styles.trailing}
               >
                 {detail}
               </AppText>
             )}
           </View>
         )}
-        {footer}
+        {!!(subtitle && note) && (
+          <AppText variant="caption" color="muted" numberOfLines={1}>
+            {note}
+          </AppText>
+        )}
+        {!!footer && <View style={styles.footer}>{footer}</View>}
       </View>
       {hasChevron && <Icon name="chevron-forward" color="muted" size={18} />}
     </>
@@ -98,7 +117,7 @@ export function ListRow({
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
+const styles = StyleSheet.create((theme, runtime) => ({
   row: { flexDirection: "row", alignItems: "center", gap: theme.spacing.md },
   content: {
     flex: 1,
@@ -111,12 +130,21 @@ const styles = StyleSheet.create((theme) => ({
   lines: { flex: 1, gap: 2 },
   // The right column moves below the left one when large text leaves the left too narrow.
   line: { flexDirection: "row", flexWrap: "wrap", columnGap: theme.spacing.md },
-  leading: { flexGrow: 1, flexBasis: 96, minWidth: 0 },
+  leading: (isLong: boolean) => ({
+    flexGrow: 1,
+    flexBasis: (isLong ? 140 : 96) * runtime.fontScale,
+    minWidth: 0,
+  }),
+  trailing: { marginLeft: "auto" },
+  footer: { minHeight: theme.spacing.md, justifyContent: "flex-end" },
   divider: (isInset: boolean) => ({
     position: "absolute",
     bottom: 0,
     right: 0,
-    left: isInset ? theme.size.tile + theme.spacing.md : 0,
+    left:
+      isInset && !isTextOversized(runtime.screen.width, runtime.fontScale)
+        ? theme.size.tile + theme.spacing.md
+        : 0,
     height: 1,
     backgroundColor: theme.colors.border,
   }),

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { View } from "react-native";
+import { View, type ViewProps } from "react-native";
 
 import { StyleSheet } from "react-native-unistyles";
 
@@ -47,6 +47,11 @@ export function Pill({
   );
 }
 
+/** Pills that wrap. Their touch targets already space the lines. */
+export function PillRow(props: Omit<ViewProps, "style">): ReactElement {
+  return <View role="group" {...props} style={styles.group} />;
+}
+
 export interface PillOption<Value> {
   value: Value;
   label: string;
@@ -71,7 +76,7 @@ export function PillGroup<Value extends string | number>({
   role = "radio",
 }: PillGroupProps<Value>): ReactElement {
   return (
-    <View role={role === "tab" ? "tablist" : "radiogroup"} aria-label={label} style={styles.group}>
+    <PillRow role={role === "tab" ? "tablist" : "radiogroup"} aria-label={label}>
       {options.map((option) => (
         <Pill
           key={option.value}
@@ -82,7 +87,7 @@ export function PillGroup<Value extends string | number>({
           onPress={() => onChange(option.value)}
         />
       ))}
-    </View>
+    </PillRow>
   );
 }
 

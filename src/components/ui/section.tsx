@@ -34,7 +34,7 @@ export function Section({
         </AppText>
         {action && (
           <View style={styles.action}>
-            <Button variant="link" {...action} />
+            <Button variant="link" align="right" {...action} />
           </View>
         )}
       </Row>

@@ -25,7 +25,7 @@ export function ValueLine({
   testID,
 }: ValueLineProps): ReactElement {
   return (
-    <Row justify="space-between" gap="xs" isWrapping>
+    <Row justify="space-between" gap="none" isWrapping style={styles.line}>
       <AppText variant={isTotal ? "bodyStrong" : "body"} color={isTotal ? "text" : "muted"}>
         {label}
       </AppText>
@@ -42,4 +42,7 @@ export function ValueLine({
   );
 }
 
-const styles = StyleSheet.create({ value: { marginLeft: "auto" } });
+const styles = StyleSheet.create((theme) => ({
+  line: { columnGap: theme.spacing.md },
+  value: { marginLeft: "auto" },
+}));

@@ -3,7 +3,6 @@ import { type ReactElement, memo } from "react";
 import { useTranslation } from "react-i18next";
 
 import { getObligationIcon } from "@/components/obligations/obligation-appearance";
-import { AppText } from "@/components/ui/app-text";
 import { ListRow } from "@/components/ui/list-row";
 import { useAccount } from "@/data/hooks/use-account";
 import type { PaymentEntry } from "@/domain/analytics/payment-history";
@@ -42,13 +41,7 @@ export const PaymentEntryRow = memo(function PaymentEntryRow({
       valueColor={isReceived ? "success" : undefined}
       // The month's heading has the year.
       detail={formatDate(payment.paidOn, payment.paidOn)}
-      footer={
-        !!payment.note && (
-          <AppText variant="caption" color="muted" numberOfLines={1}>
-            {payment.note}
-          </AppText>
-        )
-      }
+      note={payment.note}
       accessory={receipt && <ReceiptThumbnail key={receipt.id} receipt={receipt} />}
       onPress={() => openObligation(obligation.id)}
     />

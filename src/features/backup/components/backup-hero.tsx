@@ -2,11 +2,10 @@ import type { ReactElement } from "react";
 
 import { useTranslation } from "react-i18next";
 
-import { Bird } from "@/components/bird/bird";
+import { BirdHeader } from "@/components/bird/bird-header";
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
-import { Column, Row } from "@/components/ui/stack";
 import { useAccount, useAccountState, useToday } from "@/data/hooks/use-account";
 import type { CloudBackupList } from "@/features/backup/hooks/use-cloud-backups";
 import { backUpToCloud } from "@/features/backup/lib/backup-actions";
@@ -23,20 +22,17 @@ export function BackupHero({ backups, isLoading, refetch }: CloudBackupList): Re
   const emptyStatus = backups ? "none" : isLoading ? "loading" : "offline";
   return (
     <Card variant="hero">
-      <Row gap="md">
-        <Column gap="xs" isFlexible>
-          <AppText variant="label" color="onHeroMuted">
-            {t("hero.label")}
-          </AppText>
-          <AppText variant="figure" color="onHero">
-            {latestBackup ? formatBackupTime(latestBackup, today) : t(`hero.${emptyStatus}`)}
-          </AppText>
-          <AppText variant="footnote" color="onHeroMuted">
-            {t(isPremium ? "hero.automatic" : "hero.manual")}
-          </AppText>
-        </Column>
-        <Bird pose="calm" size={72} />
-      </Row>
+      <BirdHeader pose="calm">
+        <AppText variant="label" color="onHeroMuted">
+          {t("hero.label")}
+        </AppText>
+        <AppText variant="figure" color="onHero">
+          {latestBackup ? formatBackupTime(latestBackup, today) : t(`hero.${emptyStatus}`)}
+        </AppText>
+        <AppText variant="footnote" color="onHeroMuted">
+          {t(isPremium ? "hero.automatic" : "hero.manual")}
+        </AppText>
+      </BirdHeader>
       <Button
         variant="mango"
         icon="cloud-upload-outline"

@@ -2,11 +2,10 @@ import { type ReactElement, useMemo } from "react";
 
 import { useTranslation } from "react-i18next";
 
-import { Bird } from "@/components/bird/bird";
+import { BirdHeader } from "@/components/bird/bird-header";
 import { ListScreen } from "@/components/layout/list-screen";
 import { AppText } from "@/components/ui/app-text";
 import { Card, Divider } from "@/components/ui/card";
-import { Column, Row } from "@/components/ui/stack";
 import { useToday } from "@/data/hooks/use-account";
 import { type PaydayPlan, buildPaydayPlans } from "@/domain/budget/payday-plans";
 import { findFirstShortfall } from "@/domain/budget/paydays";
@@ -30,18 +29,15 @@ function OutlookCard({ plans }: { plans: readonly PaydayPlan[] }): ReactElement 
     : t("paydays.covered", { date: formatDate(plans[plans.length - 1]!.endDate, today) });
   return (
     <Card variant="hero" testID="payday-outlook">
-      <Row gap="md">
-        <Column isFlexible>
-          <HeroFigure
-            label={t(leftAmount < 0 ? "paydays.shortUntil" : "paydays.leftUntil", {
-              date: formatDate(endDate, today),
-            })}
-            amount={Math.abs(leftAmount)}
-            testID="current-payday-left-amount"
-          />
-        </Column>
-        <Bird pose={shortfall ? "overdue" : "calm"} size={76} />
-      </Row>
+      <BirdHeader pose={shortfall ? "overdue" : "calm"}>
+        <HeroFigure
+          label={t(leftAmount < 0 ? "paydays.shortUntil" : "paydays.leftUntil", {
+            date: formatDate(endDate, today),
+          })}
+          amount={Math.abs(leftAmount)}
+          testID="current-payday-left-amount"
+        />
+      </BirdHeader>
       <Divider isOnHero />
       <AppText variant="footnote" color="onHero">
         {message}

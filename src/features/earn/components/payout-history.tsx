@@ -52,11 +52,7 @@ export function PayoutHistory({ payouts }: { payouts: readonly Payout[] }): Reac
   const { t } = useTranslation("earn");
   return (
     <Section title={t("history.title")}>
-      {payouts.length === 0 && (
-        <AppText variant="footnote" color="muted">
-          {t("history.empty")}
-        </AppText>
-      )}
+      {payouts.length === 0 && <AppText color="muted">{t("history.empty")}</AppText>}
       {sortPayouts(payouts).map((payout) => (
         <PayoutRow key={payout.id} payout={payout} />
       ))}

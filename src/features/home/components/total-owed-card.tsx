@@ -2,11 +2,10 @@ import type { ReactElement } from "react";
 
 import { useTranslation } from "react-i18next";
 
-import { Bird } from "@/components/bird/bird";
+import { BirdHeader } from "@/components/bird/bird-header";
 import { AmountFigure } from "@/components/ui/amount-figure";
 import { AppText } from "@/components/ui/app-text";
 import { Card, Divider } from "@/components/ui/card";
-import { Column, Row } from "@/components/ui/stack";
 import type { CalendarDate } from "@/domain/calendar-date";
 import { formatAmount } from "@/domain/money";
 import { BIRD_LINE_POSES } from "@/features/home/lib/bird-line";
@@ -24,18 +23,15 @@ export function TotalOwedCard({
   const { kind, name = "", amount = 0, date = today, count = 0 } = birdLine;
   return (
     <Card variant="hero">
-      <Row>
-        <Column gap="xs" isFlexible>
-          <AppText variant="label" color="onHeroMuted">
-            {t("totalOwed")}
-          </AppText>
-          <AmountFigure amount={totals.owedAmount} color="onHero" testID="total-owed" />
-          <AppText variant="footnote" color="onHeroMuted" testID="paid-this-month">
-            {t("paidThisMonth", { amount: formatAmount(totals.paidThisMonthAmount) })}
-          </AppText>
-        </Column>
-        <Bird pose={BIRD_LINE_POSES[kind]} size={88} />
-      </Row>
+      <BirdHeader pose={BIRD_LINE_POSES[kind]} birdSize={88}>
+        <AppText variant="label" color="onHeroMuted">
+          {t("totalOwed")}
+        </AppText>
+        <AmountFigure amount={totals.owedAmount} color="onHero" testID="total-owed" />
+        <AppText variant="footnote" color="onHeroMuted" testID="paid-this-month">
+          {t("paidThisMonth", { amount: formatAmount(totals.paidThisMonthAmount) })}
+        </AppText>
+      </BirdHeader>
       <Divider isOnHero />
       <AppText variant="footnote" color="onHero" testID="bird-line">
         {t(`bird.${kind}`, {

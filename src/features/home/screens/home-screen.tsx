@@ -52,7 +52,6 @@ function HomeOverview(): ReactElement {
           title={t("owedToYou")}
           subtitle={t("owedToYouHint")}
           value={formatAmount(totals.receivableAmount)}
-          hasChevron
           onPress={() => router.navigate("/people")}
           testID="owed-to-you"
         />

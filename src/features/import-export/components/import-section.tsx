@@ -3,12 +3,12 @@ import type { ReactElement } from "react";
 import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 
-import { Bird } from "@/components/bird/bird";
+import { BirdHeader } from "@/components/bird/bird-header";
 import { AppText } from "@/components/ui/app-text";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
-import { Column, Row } from "@/components/ui/stack";
+import { Column } from "@/components/ui/stack";
 import { useAccount } from "@/data/hooks/use-account";
 import { pickSheet } from "@/features/import-export/lib/pick-sheet";
 
@@ -19,20 +19,17 @@ export function ImportSection(): ReactElement {
   return (
     <Column gap="md">
       <Card variant="hero">
-        <Row gap="md">
-          <Column gap="xs" isFlexible>
-            <AppText variant="label" color="onHeroMuted">
-              {t("pick.label")}
-            </AppText>
-            <AppText variant="figure" color="onHero">
-              {t("pick.title")}
-            </AppText>
-            <AppText variant="footnote" color="onHeroMuted">
-              {t("pick.message")}
-            </AppText>
-          </Column>
-          <Bird pose="welcome" size={72} />
-        </Row>
+        <BirdHeader pose="welcome">
+          <AppText variant="label" color="onHeroMuted">
+            {t("pick.label")}
+          </AppText>
+          <AppText variant="figure" color="onHero">
+            {t("pick.title")}
+          </AppText>
+          <AppText variant="footnote" color="onHeroMuted">
+            {t("pick.message")}
+          </AppText>
+        </BirdHeader>
         <Button
           variant="mango"
           icon="document-text-outline"

@@ -2,7 +2,6 @@ import { type ReactElement, memo } from "react";
 
 import { useTranslation } from "react-i18next";
 
-import { AppText } from "@/components/ui/app-text";
 import { ListRow } from "@/components/ui/list-row";
 import { useAccount } from "@/data/hooks/use-account";
 import type { CalendarDate } from "@/domain/calendar-date";
@@ -34,13 +33,7 @@ export const HistoryRow = memo(function HistoryRow({
       {...rowProps}
       onPress={() => showEntrySheet(store, entry, context)}
       accessory={entry.receipt && <ReceiptThumbnail receipt={entry.receipt} />}
-      footer={
-        !!entry.row.note && (
-          <AppText variant="caption" color="muted" numberOfLines={1}>
-            {entry.row.note}
-          </AppText>
-        )
-      }
+      note={entry.row.note}
     />
   );
 });

@@ -10,8 +10,6 @@ import { type FieldProps, bindInput, getWording } from "./field-props";
 
 const AMOUNT_MODES = ["each", "total"] as const;
 const RATE_PERIODS = ["month", "year"] as const;
-/** The most characters that fit a 320-point screen in the large font. */
-const LARGE_AMOUNT_LENGTH = 12;
 
 function UnitSuffix({ unit }: { unit: string }): ReactElement {
   return (
@@ -41,9 +39,8 @@ export function MainAmountField(props: FieldProps): ReactElement {
       {...bindInput(props, "amount")}
       label={t(`labels.${meaning}`, getWording(values))}
       hint={meaning === "startBalance" ? t("hints.startBalance") : undefined}
-      placeholder="0"
       suffix={<UnitSuffix unit="PHP" />}
-      isLarge={values.amount.length <= LARGE_AMOUNT_LENGTH}
+      isLarge
     >
       {values.type === "installment" && (
         <PillGroup

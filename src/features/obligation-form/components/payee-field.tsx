@@ -1,11 +1,9 @@
 import { type ReactElement, useMemo } from "react";
 
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native-unistyles";
 
 import { TextField } from "@/components/form/text-fields";
-import { Pill } from "@/components/ui/pills";
-import { Row } from "@/components/ui/stack";
+import { Pill, PillRow } from "@/components/ui/pills";
 import { useAccountState } from "@/data/hooks/use-account";
 import { indexPayees, suggestPayees } from "@/domain/counterparties/payee-suggestions";
 
@@ -25,7 +23,7 @@ export function PayeeField(props: FieldProps): ReactElement {
       autoCorrect={false}
     >
       {suggestions.length > 0 && (
-        <Row gap="none" isWrapping style={styles.suggestions} testID="payee-suggestions">
+        <PillRow testID="payee-suggestions">
           {suggestions.map((payee) => (
             <Pill
               key={payee}
@@ -34,12 +32,8 @@ export function PayeeField(props: FieldProps): ReactElement {
               onPress={() => form.setValue("payee", payee, { shouldDirty: true })}
             />
           ))}
-        </Row>
+        </PillRow>
       )}
     </TextField>
   );
 }
-
-const styles = StyleSheet.create((theme) => ({
-  suggestions: { columnGap: theme.spacing.sm },
-}));

@@ -1,9 +1,7 @@
 import type { ReactElement } from "react";
 
 import { getObligationIcon } from "@/components/obligations/obligation-appearance";
-import { AppText } from "@/components/ui/app-text";
-import { IconTile } from "@/components/ui/icon-tile";
-import { Column, Row } from "@/components/ui/stack";
+import { SummaryRow } from "@/components/ui/summary-row";
 import type { RowContext } from "@/domain/payments/row-context";
 import { describeBalance } from "@/features/payments/lib/describe-balance";
 
@@ -11,14 +9,10 @@ import { describeBalance } from "@/features/payments/lib/describe-balance";
 export function ObligationSummaryRow({ context }: { context: RowContext }): ReactElement {
   const { obligation } = context;
   return (
-    <Row gap="md">
-      <IconTile name={getObligationIcon(obligation)} />
-      <Column gap="none" isFlexible>
-        <AppText variant="bodyStrong">{obligation.name}</AppText>
-        <AppText variant="caption" color="muted">
-          {describeBalance(context)}
-        </AppText>
-      </Column>
-    </Row>
+    <SummaryRow
+      icon={getObligationIcon(obligation)}
+      title={obligation.name}
+      subtitle={describeBalance(context)}
+    />
   );
 }

@@ -7,8 +7,7 @@ import { DateTimeField } from "@/components/form/date-time-field";
 import { FormScreen } from "@/components/form/form-screen";
 import { AmountField, TextField } from "@/components/form/text-fields";
 import { Banner } from "@/components/ui/banner";
-import { Pill } from "@/components/ui/pills";
-import { Row } from "@/components/ui/stack";
+import { Pill, PillRow } from "@/components/ui/pills";
 import type { CalendarDate } from "@/domain/calendar-date";
 import { formatAmount, formatAmountDigits } from "@/domain/money";
 import { listAmountSuggestions } from "@/domain/payments/payment-amounts";
@@ -47,7 +46,7 @@ function PaymentForm({
         />
       )}
       <AmountField control={control} name="amount" label={t("fields.amount")} isLarge>
-        <Row isWrapping>
+        <PillRow>
           {listAmountSuggestions(obligation, ledger, today).map(({ kind, amount }) => (
             <Pill
               key={kind}
@@ -58,7 +57,7 @@ function PaymentForm({
               }
             />
           ))}
-        </Row>
+        </PillRow>
       </AmountField>
       <DateTimeField
         control={control}

@@ -5,8 +5,7 @@ import { useTranslation } from "react-i18next";
 import { Field } from "@/components/form/field";
 import { TextBox } from "@/components/form/text-box";
 import { AppText } from "@/components/ui/app-text";
-import { Pill } from "@/components/ui/pills";
-import { Row } from "@/components/ui/stack";
+import { Pill, PillRow } from "@/components/ui/pills";
 import { type Centavos, formatAmount, formatAmountDigits } from "@/domain/money";
 import { type AmountResult, parseAmount } from "@/domain/parse-amount";
 
@@ -52,7 +51,7 @@ export function ExtraAmountField({
           </AppText>
         }
       />
-      <Row isWrapping>
+      <PillRow>
         {SUGGESTED_AMOUNTS.map((suggestion) => (
           <Pill
             key={suggestion}
@@ -61,7 +60,7 @@ export function ExtraAmountField({
             onPress={() => changeText(formatAmountDigits(suggestion))}
           />
         ))}
-      </Row>
+      </PillRow>
     </Field>
   );
 }

@@ -2,11 +2,10 @@ import type { ReactElement } from "react";
 
 import { useTranslation } from "react-i18next";
 
-import { Bird } from "@/components/bird/bird";
+import { BirdHeader } from "@/components/bird/bird-header";
 import { AppText } from "@/components/ui/app-text";
 import { Banner } from "@/components/ui/banner";
 import { Card } from "@/components/ui/card";
-import { Column, Row } from "@/components/ui/stack";
 import { formatAmount } from "@/domain/money";
 import { PLAN_HORIZON_YEARS, type PayoffPlan } from "@/domain/payoff/payoff-plan";
 import { describeInterest } from "@/features/payoff/lib/plan-rows";
@@ -28,25 +27,22 @@ export function PlanOutcomeCard({
       : baseline.interestAmount - plan.interestAmount;
   return (
     <Card variant="hero" testID="plan-outcome">
-      <Row>
-        <Column gap="xs" isFlexible>
-          <AppText variant="label" color="onHeroMuted">
-            {t("debtFree")}
+      <BirdHeader pose={plan.debtFreeOn ? "calm" : "overdue"}>
+        <AppText variant="label" color="onHeroMuted">
+          {t("debtFree")}
+        </AppText>
+        <AppText variant="title" color="onHero">
+          {plan.debtFreeOn ? formatMonth(plan.debtFreeOn) : t("never")}
+        </AppText>
+        <AppText variant="footnote" color="onHeroMuted">
+          {describeInterest(plan)}
+        </AppText>
+        {savedAmount > 0 && (
+          <AppText variant="footnote" color="onHero">
+            {t("saving", { amount: formatAmount(savedAmount) })}
           </AppText>
-          <AppText variant="title" color="onHero">
-            {plan.debtFreeOn ? formatMonth(plan.debtFreeOn) : t("never")}
-          </AppText>
-          <AppText variant="footnote" color="onHeroMuted">
-            {describeInterest(plan)}
-          </AppText>
-          {savedAmount > 0 && (
-            <AppText variant="footnote" color="onHero">
-              {t("saving", { amount: formatAmount(savedAmount) })}
-            </AppText>
-          )}
-        </Column>
-        <Bird pose={plan.debtFreeOn ? "calm" : "overdue"} size={72} />
-      </Row>
+        )}
+      </BirdHeader>
     </Card>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 
 import { useTranslation } from "react-i18next";
 
+import { Icon } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
 import { Section } from "@/components/ui/section";
 import { Column } from "@/components/ui/stack";
@@ -37,11 +38,17 @@ export function StrategyChoices({ plans, value, onChange }: StrategyChoicesProps
               onPress={() => onChange(strategy)}
             >
               <ListRow
-                icon={isSelected ? "radio-button-on" : "radio-button-off"}
                 title={t(`strategies.${strategy}`)}
                 subtitle={describeInterest(plan)}
                 detail={plan.debtFreeOn ? formatDate(plan.debtFreeOn) : t("never")}
                 detailColor={plan.debtFreeOn ? "text" : "warning"}
+                accessory={
+                  <Icon
+                    name={isSelected ? "radio-button-on" : "radio-button-off"}
+                    color={isSelected ? "accent" : "muted"}
+                    size={24}
+                  />
+                }
               />
             </Touchable>
           );

@@ -26,6 +26,9 @@ import { type ReceiptTarget, getReceiptHref } from "@/features/receipts/lib/rece
 import { shareReceipt } from "@/features/receipts/lib/share-receipt";
 import { formatDate } from "@/lib/format-date";
 
+/** The caption shares a fixed height with the photo. */
+const MAXIMUM_CAPTION_SCALE = 1.2;
+
 /** Shows a payment's receipt, and attaches or replaces it. */
 export function ReceiptScreen(target: ReceiptTarget): ReactElement {
   const { t } = useTranslation("receipts");
@@ -58,7 +61,12 @@ export function ReceiptScreen(target: ReceiptTarget): ReactElement {
   return (
     <ScreenFrame title={t("title")} headerActions={shareButton}>
       <ContentColumn style={styles.content}>
-        <AppText variant="footnote" color="muted" align="center" numberOfLines={2}>
+        <AppText
+          variant="footnote"
+          color="muted"
+          align="center"
+          maxFontSizeMultiplier={MAXIMUM_CAPTION_SCALE}
+        >
           {[formatAmount(payment.amount), formatDate(payment.paidOn, today), obligation.name].join(
             " · ",
           )}

@@ -9,9 +9,10 @@ import { ChoiceField, SwitchField } from "@/components/form/choice-fields";
 import { DateTimeField } from "@/components/form/date-time-field";
 import { FormScreen } from "@/components/form/form-screen";
 import { TextField } from "@/components/form/text-fields";
-import { AppText } from "@/components/ui/app-text";
+import { getObligationIcon } from "@/components/obligations/obligation-appearance";
 import { IconButton } from "@/components/ui/icon-button";
 import { Column, Row } from "@/components/ui/stack";
+import { SummaryRow } from "@/components/ui/summary-row";
 import { deleteReminder } from "@/data/commands/save-reminder";
 import { useAccount, useToday } from "@/data/hooks/use-account";
 import { describeDue } from "@/data/reminders/alert-requests";
@@ -72,14 +73,15 @@ export function ReminderEditor({ item, reminder, onDeleted }: ReminderEditorProp
       form={form}
       headerActions={deleteButton}
     >
-      <Column gap="none">
-        <AppText variant="heading">{name}</AppText>
-        {hasUnpaidDue(item) && (
-          <AppText variant="footnote" color="muted">
-            {describeDue({ balanceType, amount, dueDate, alertDate: today })}
-          </AppText>
-        )}
-      </Column>
+      <SummaryRow
+        icon={getObligationIcon(item.obligation)}
+        title={name}
+        subtitle={
+          hasUnpaidDue(item)
+            ? describeDue({ balanceType, amount, dueDate, alertDate: today })
+            : undefined
+        }
+      />
       <MissingPermissionBanner />
       <Row gap="md" align="flex-start" isWrapping>
         <Column style={styles.dateColumn}>
@@ -127,7 +129,7 @@ export function ReminderEditor({ item, reminder, onDeleted }: ReminderEditorProp
   );
 }
 
-const styles = StyleSheet.create({
-  dateColumn: { flexGrow: 3, flexBasis: 184 },
-  timeColumn: { flexGrow: 2, flexBasis: 124 },
-});
+const styles = StyleSheet.create((_theme, runtime) => ({
+  dateColumn: { flexGrow: 3, flexShrink: 1, flexBasis: 184 * runtime.fontScale },
+  timeColumn: { flexGrow: 2, flexBasis: 124 * runtime.fontScale },
+}));

@@ -11,6 +11,7 @@ import { AppText } from "@/components/ui/app-text";
 import { Icon } from "@/components/ui/icon";
 import { Section } from "@/components/ui/section";
 import { Touchable } from "@/components/ui/touchable";
+import { isTextOversized } from "@/styles/text-scale";
 
 export const PREVIEW_SIZE = 52;
 
@@ -72,9 +73,13 @@ export function PreviewPicker<Value extends string>({
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
+const styles = StyleSheet.create((theme, runtime) => ({
   grid: { flexDirection: "row", flexWrap: "wrap", rowGap: theme.spacing.md },
-  option: { minWidth: "25%", alignItems: "center", gap: theme.spacing.xs },
+  option: {
+    minWidth: isTextOversized(runtime.screen.width, runtime.fontScale) ? "50%" : "25%",
+    alignItems: "center",
+    gap: theme.spacing.xs,
+  },
   ring: (isSelected: boolean) => ({
     padding: 3,
     borderWidth: 2,

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { router } from "expo-router";
 
 import { useTranslation } from "react-i18next";
+import { useUnistyles } from "react-native-unistyles";
 
 import { Bird } from "@/components/bird/bird";
 import { AppText } from "@/components/ui/app-text";
@@ -10,15 +11,17 @@ import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { Column, Row } from "@/components/ui/stack";
 import { useAccount, useAccountState } from "@/data/hooks/use-account";
+import { isTextOversized } from "@/styles/text-scale";
 
 export function ProfileCard(): ReactElement {
   const { t } = useTranslation("settings");
   const { email } = useAccount();
   const { displayName, isPremium } = useAccountState((state) => state.profile);
+  const { screen, fontScale } = useUnistyles().rt;
   return (
     <Card variant="hero" onPress={() => router.navigate("/edit-name")} testID="profile-card">
       <Row gap="md">
-        <Bird pose="calm" size={56} />
+        {!isTextOversized(screen.width, fontScale) && <Bird pose="calm" size={56} />}
         <Column gap="none" isFlexible>
           {isPremium && (
             <AppText variant="label" color="onHeroMuted">

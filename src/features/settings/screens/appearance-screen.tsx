@@ -6,12 +6,12 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
 
 import { Bird } from "@/components/bird/bird";
+import { BirdHeader } from "@/components/bird/bird-header";
 import { Screen } from "@/components/layout/screen";
 import { AppText } from "@/components/ui/app-text";
 import { Card } from "@/components/ui/card";
 import { PillGroup } from "@/components/ui/pills";
 import { Section } from "@/components/ui/section";
-import { Column, Row } from "@/components/ui/stack";
 import { ACCENTS, BIRD_OUTFITS, PREMIUM_ACCENTS } from "@/domain/schemas/user-profile";
 import { PREVIEW_SIZE, PreviewPicker } from "@/features/settings/components/preview-picker";
 import { usePreferences } from "@/features/settings/hooks/use-preferences";
@@ -30,17 +30,14 @@ export function AppearanceScreen(): ReactElement {
   return (
     <Screen title={t("title")}>
       <Card variant="hero" testID="appearance-preview">
-        <Row gap="lg">
-          <Column gap="xs" isFlexible>
-            <AppText variant="heading" color="onHero">
-              {t("previewTitle")}
-            </AppText>
-            <AppText variant="footnote" color="onHeroMuted">
-              {t("previewMessage")}
-            </AppText>
-          </Column>
-          <Bird pose="welcome" size={84} />
-        </Row>
+        <BirdHeader pose="welcome">
+          <AppText variant="heading" color="onHero">
+            {t("previewTitle")}
+          </AppText>
+          <AppText variant="footnote" color="onHeroMuted">
+            {t("previewMessage")}
+          </AppText>
+        </BirdHeader>
       </Card>
       <Section title={t("theme")}>
         <PillGroup

@@ -2,16 +2,13 @@ import { type ReactElement, useState } from "react";
 
 import { useTranslation } from "react-i18next";
 
-import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
-import { IconTile } from "@/components/ui/icon-tile";
-import { Pill } from "@/components/ui/pills";
+import { Pill, PillRow } from "@/components/ui/pills";
 import { Column, Row } from "@/components/ui/stack";
+import { SummaryRow } from "@/components/ui/summary-row";
 import type { Share } from "@/domain/schemas/share";
 import { useInviteAnswers } from "@/features/sharing/hooks/use-invite-answers";
-
-import { PillRow } from "./pill-row";
 
 /** One invite. When it has several `shares`, the answer applies to those that are left selected. */
 export function InviteCard({ shares }: { shares: readonly Share[] }): ReactElement {
@@ -27,19 +24,13 @@ export function InviteCard({ shares }: { shares: readonly Share[] }): ReactEleme
   return (
     <Card testID="invite-card">
       <Column gap="md">
-        <Row gap="md">
-          <IconTile name="people-outline" />
-          <Column gap="none" isFlexible>
-            <AppText variant="bodyStrong">
-              {isSingle ? obligationName : t("invites.several", { itemCount: shares.length })}
-            </AppText>
-            <AppText variant="footnote" color="muted">
-              {t(`invites.from.${role}`, { person: ownerName })}
-            </AppText>
-          </Column>
-        </Row>
+        <SummaryRow
+          icon="people-outline"
+          title={isSingle ? obligationName : t("invites.several", { itemCount: shares.length })}
+          subtitle={t(`invites.from.${role}`, { person: ownerName })}
+        />
         {!isSingle && (
-          <PillRow label={t("invites.choose")}>
+          <PillRow aria-label={t("invites.choose")}>
             {shares.map(({ id, obligationName: label }) => (
               <Pill
                 key={id}

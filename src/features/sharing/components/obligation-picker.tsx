@@ -7,13 +7,11 @@ import { Field } from "@/components/form/field";
 import { SearchBox } from "@/components/form/text-box";
 import { getObligationIcon } from "@/components/obligations/obligation-appearance";
 import { Button } from "@/components/ui/button";
-import { Pill } from "@/components/ui/pills";
+import { Pill, PillRow } from "@/components/ui/pills";
 import type { Obligation } from "@/domain/schemas/obligation";
 import { createTextMatcher, normalizeText } from "@/domain/search-text";
 import { MAXIMUM_REQUEST_SIZE } from "@/domain/sharing/contracts";
 import type { InviteForm } from "@/features/sharing/hooks/use-invite-form";
-
-import { PillRow } from "./pill-row";
 
 /** A longer list gets a search box. */
 const UNFILTERED_COUNT = 12;
@@ -48,7 +46,7 @@ export function ObligationPicker({ control, obligations }: ObligationPickerProps
       {obligations.length > UNFILTERED_COUNT && (
         <SearchBox label={t("share.search")} value={query} onChangeText={setQuery} />
       )}
-      <PillRow label={t("share.others")}>
+      <PillRow aria-label={t("share.others")}>
         {matches.map((obligation) => {
           const { id, name } = obligation;
           const isSelected = selectedIds.includes(id);

@@ -9,7 +9,7 @@ import { EmailField } from "@/components/form/text-fields";
 import { UnavailableScreen } from "@/components/layout/screen-states";
 import { Banner } from "@/components/ui/banner";
 import { Disclosure } from "@/components/ui/disclosure";
-import { Pill } from "@/components/ui/pills";
+import { Pill, PillRow } from "@/components/ui/pills";
 import { Section } from "@/components/ui/section";
 import { Column } from "@/components/ui/stack";
 import {
@@ -26,7 +26,6 @@ import {
   listSuggestedEmails,
 } from "@/domain/sharing/shares";
 import { ObligationPicker } from "@/features/sharing/components/obligation-picker";
-import { PillRow } from "@/features/sharing/components/pill-row";
 import { ShareRow } from "@/features/sharing/components/share-row";
 import { useInviteForm } from "@/features/sharing/hooks/use-invite-form";
 
@@ -75,7 +74,7 @@ function ShareForm({ obligation }: { obligation: Obligation }): ReactElement {
         autoComplete="off"
       >
         {suggestedEmails.length > 0 && (
-          <PillRow label={t("share.suggestions")}>
+          <PillRow aria-label={t("share.suggestions")}>
             {suggestedEmails.map((suggestion) => (
               <Pill
                 key={suggestion}

@@ -1,0 +1,20 @@
+import type { TextVariant } from "./themes";
+
+/** Large variants are legible already, and would otherwise push amounts off a narrow screen. */
+const MAXIMUM_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.1,
+  title: 1.3,
+  figure: 1.3,
+  tab: 1.1,
+};
+/** The screen width, divided by the font scale, that text needs beside a decoration. */
+const DECORATED_WIDTH = 270;
+
+export function getMaximumFontScale(variant: TextVariant): number {
+  return MAXIMUM_FONT_SCALES[variant] ?? 2;
+}
+
+/** True when the text is so large for the screen that it needs the whole width of a row. */
+export function isTextOversized(screenWidth: number, fontScale: number): boolean {
+  return screenWidth / fontScale < DECORATED_WIDTH;
+}
