@@ -8,6 +8,7 @@ import { Bird } from "@/components/bird/bird";
 import { AppText } from "@/components/ui/app-text";
 import { Icon } from "@/components/ui/icon";
 import { Touchable } from "@/components/ui/touchable";
+import { isTextOversized } from "@/styles/text-scale";
 
 import { type ToastRequest, closeToast } from "./overlays";
 
@@ -73,7 +74,11 @@ const styles = StyleSheet.create((theme, runtime) => ({
     backgroundColor: theme.colors.text,
     pointerEvents: isInteractive ? "auto" : "none",
   }),
-  bird: { marginVertical: theme.spacing.sm, marginLeft: -8 },
+  bird: {
+    display: isTextOversized(runtime.screen.width, runtime.fontScale) ? "none" : "flex",
+    marginVertical: theme.spacing.sm,
+    marginLeft: -8,
+  },
   message: { paddingVertical: theme.spacing.md },
   action: {
     minWidth: theme.size.touchTarget,

@@ -50,6 +50,7 @@ export function ListScreen<Item>({
         ListEmptyComponent={<ContentColumn>{emptyState}</ContentColumn>}
         ListFooterComponent={<BottomSpacer {...frameProps} />}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
+        tabIndex={0}
         keyboardShouldPersistTaps="handled"
         automaticallyAdjustKeyboardInsets
         refreshControl={refreshControl}

@@ -11,12 +11,12 @@ import { IconButton } from "@/components/ui/icon-button";
 import { Column, Row } from "@/components/ui/stack";
 import { Touchable } from "@/components/ui/touchable";
 import { closeScreen } from "@/lib/navigation";
+import { LONG_TEXT_LENGTH } from "@/styles/text-scale";
 
 import { ContentColumn } from "./content-column";
 
 /** The header does not scroll, so its text grows less than the content's. */
 const MAXIMUM_FONT_SCALE = 1.2;
-const LONG_TITLE_LENGTH = 32;
 
 export interface ScreenFrameProps {
   title: string;
@@ -44,7 +44,7 @@ export function ScreenFrame({
   const { t } = useTranslation();
   const isTab = kind === "tab";
   const align = isTab ? "left" : "center";
-  const detailVariant = title.length >= LONG_TITLE_LENGTH ? "footnoteStrong" : "heading";
+  const detailVariant = title.length >= LONG_TEXT_LENGTH ? "footnoteStrong" : "heading";
   return (
     <View style={styles.screen} testID={testID}>
       <ContentColumn style={styles.header}>

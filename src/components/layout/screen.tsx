@@ -28,6 +28,7 @@ export function Screen({ footer, onRefresh, children, ...frameProps }: ScreenPro
     <ScreenFrame {...frameProps}>
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + TOKENS.size.touchTarget}
+        tabIndex={0}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
       >

@@ -2,6 +2,8 @@ import { type ReactElement, useState } from "react";
 
 import { View } from "react-native";
 
+import { useUnistyles } from "react-native-unistyles";
+
 import { type Centavos, formatAmount } from "@/domain/money";
 import { getMaximumFontScale } from "@/styles/text-scale";
 import { TOKENS, type TextVariant } from "@/styles/themes";
@@ -17,7 +19,12 @@ interface AmountFigureProps extends Pick<AppTextProps, "color" | "align" | "test
   variant?: (typeof VARIANTS_BY_SIZE)[number];
 }
 
-/** A prominent amount that takes a smaller variant and font scale to fit its parent's width. */
+/** Keeps the smaller variants from outgrowing `figure` with large text. */
+function getFigureScaleLimit(variant: TextVariant): number {
+  return Math.min(getMaximumFontScale(variant), getMaximumFontScale("figure"));
+}
+
+/** A prominent amount that takes a smaller variant when it would not fit its parent's width. */
 export function AmountFigure({
   amount,
   variant = "display",
@@ -25,22 +32,21 @@ export function AmountFigure({
 }: AmountFigureProps): ReactElement {
   const [width, setWidth] = useState(Infinity);
   const text = formatAmount(amount);
-  const getFittingScale = (candidate: TextVariant): number =>
-    width / (TOKENS.typography[candidate].fontSize * CHARACTER_WIDTH_RATIO * text.length);
+  const { fontScale } = useUnistyles().rt;
+  const fittingFontSize = width / (CHARACTER_WIDTH_RATIO * text.length);
   const fittingVariant =
     VARIANTS_BY_SIZE.slice(VARIANTS_BY_SIZE.indexOf(variant)).find(
-      (candidate) => getFittingScale(candidate) >= 1,
+      (candidate) =>
+        TOKENS.typography[candidate].fontSize *
+          Math.min(fontScale, getFigureScaleLimit(candidate)) <=
+        fittingFontSize,
     ) ?? "footnoteStrong";
-  const maximumScale = Math.min(
-    getFittingScale(fittingVariant),
-    getMaximumFontScale(fittingVariant),
-  );
   return (
     // A screen that is not displayed reports a width of 0.
     <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}>
       <AppText
         variant={fittingVariant}
-        maxFontSizeMultiplier={Math.max(1, maximumScale)}
+        maxFontSizeMultiplier={getFigureScaleLimit(fittingVariant)}
         numberOfLines={1}
         adjustsFontSizeToFit
         {...textProps}

@@ -4,16 +4,13 @@ import { View } from "react-native";
 
 import { StyleSheet } from "react-native-unistyles";
 
-import { isTextOversized } from "@/styles/text-scale";
+import { getReservedWidth, isTextOversized } from "@/styles/text-scale";
 import type { ColorName, Tone } from "@/styles/themes";
 
 import { AppText } from "./app-text";
 import { Icon, type IconName } from "./icon";
 import { IconTile } from "./icon-tile";
 import { Touchable } from "./touchable";
-
-/** From this many characters on, a text takes more of the width before the right column wraps. */
-const LONG_TEXT_LENGTH = 32;
 
 export interface ListRowProps {
   icon?: IconName;
@@ -62,7 +59,7 @@ export function ListRow({
       {icon && <IconTile name={icon} tone={tone} isOptional />}
       <View style={styles.lines}>
         <View style={styles.line}>
-          <AppText variant="bodyStrong" style={styles.leading(title.length >= LONG_TEXT_LENGTH)}>
+          <AppText variant="bodyStrong" style={styles.leading(getReservedWidth(title))}>
             {title}
           </AppText>
           {!!value && (
@@ -77,7 +74,7 @@ export function ListRow({
               variant="caption"
               color="muted"
               numberOfLines={subtitle ? undefined : 1}
-              style={styles.leading(secondLine.length >= LONG_TEXT_LENGTH)}
+              style={styles.leading(getReservedWidth(secondLine))}
             >
               {secondLine}
             </AppText>
@@ -130,9 +127,9 @@ const styles = StyleSheet.create((theme, runtime) => ({
   lines: { flex: 1, gap: 2 },
   // The right column moves below the left one when large text leaves the left too narrow.
   line: { flexDirection: "row", flexWrap: "wrap", columnGap: theme.spacing.md },
-  leading: (isLong: boolean) => ({
+  leading: (reservedWidth: number) => ({
     flexGrow: 1,
-    flexBasis: (isLong ? 140 : 96) * runtime.fontScale,
+    flexBasis: reservedWidth * runtime.fontScale,
     minWidth: 0,
   }),
   trailing: { marginLeft: "auto" },

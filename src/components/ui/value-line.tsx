@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 
 import { StyleSheet } from "react-native-unistyles";
 
+import { getReservedWidth } from "@/styles/text-scale";
 import type { ColorName } from "@/styles/themes";
 
 import { AppText } from "./app-text";
@@ -25,8 +26,12 @@ export function ValueLine({
   testID,
 }: ValueLineProps): ReactElement {
   return (
-    <Row justify="space-between" gap="none" isWrapping style={styles.line}>
-      <AppText variant={isTotal ? "bodyStrong" : "body"} color={isTotal ? "text" : "muted"}>
+    <Row gap="none" isWrapping style={styles.line}>
+      <AppText
+        variant={isTotal ? "bodyStrong" : "body"}
+        color={isTotal ? "text" : "muted"}
+        style={styles.label(getReservedWidth(label))}
+      >
         {label}
       </AppText>
       <AppText
@@ -42,7 +47,8 @@ export function ValueLine({
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
+const styles = StyleSheet.create((theme, runtime) => ({
   line: { columnGap: theme.spacing.md },
+  label: (reservedWidth: number) => ({ flexGrow: 1, flexBasis: reservedWidth * runtime.fontScale }),
   value: { marginLeft: "auto" },
 }));

@@ -143,7 +143,7 @@ export const help = {
     },
     deletion: {
       title: "Deleting",
-      body: "A debt you delete is hidden, but stays on the server with its payments and receipts until you delete your account. Settings › Delete account erases your records, receipts and cloud backups.\n\nThree things remain: payments and receipts you added to other people's debts; subscription, referral and payout records without your name or account details; and your account's random ID, so that your other phones know to erase their copy.",
+      body: "A debt you delete is hidden, but stays on the server with its payments and receipts until you delete your account. Settings › Delete account erases your records, receipts and cloud backups.\n\nThree things remain: payments and receipts you added to other people's debts; subscription, referral and payout records without your name or account details; and your account's random ID, so that your other phones know to erase their copy. If you signed up with a referral code, Siloy may also keep a scrambled form of your email, only so that it can't be referred twice.",
     },
   },
   terms: {

@@ -65,7 +65,7 @@ export const common: Translation<"common"> = {
       "Enero,Pebrero,Marso,Abril,Mayo,Hunyo,Hulyo,Agosto,Setyembre,Oktubre,Nobyembre,Disyembre",
     shortMonths: "Ene,Peb,Mar,Abr,May,Hun,Hul,Ago,Set,Okt,Nob,Dis",
     weekdays: "Linggo,Lunes,Martes,Miyerkules,Huwebes,Biyernes,Sabado",
-    shortWeekdays: "Lin,Lun,Mar,Miy,Huw,Biy,Sab",
+    shortWeekdays: "Lin,Lun,Mart,Miy,Huw,Biy,Sab",
     today: "Ngayon",
     tomorrow: "Bukas",
     daysLate_one: "{{count}} araw nang late",

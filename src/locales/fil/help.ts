@@ -5,7 +5,7 @@ export const help: Translation<"help"> = {
     title: "Tulong",
     search: "Maghanap ng sagot",
     noMatchTitle: "Walang sagot na may ganyang salita",
-    noMatchMessage: "Sumubok ng isang salita, gaya ng paalala, tubo o PIN.",
+    noMatchMessage: "Sumubok ng isang salita, gaya ng paalala, interes o PIN.",
     topics: {
       payments: "Utang at bayad",
       figures: "Ang mga halaga",
@@ -46,12 +46,12 @@ export const help: Translation<"help"> = {
     leftAfterDues: {
       question: "Bakit tumaas ang Matitira pagkabayad nang magbayad ako?",
       answer:
-        "Kita mo ito, bawas ang gastusin at ang mga due na hindi pa bayad ngayong buwan, kaya tumataas ito kapag may nabayarang due. Sa Puwedeng gastusin, bawas na rin ang naibayad mo ngayong buwan. Iyon ang sundan sa paggastos.",
+        "Kita mo ito, bawas ang gastos at ang mga due na hindi pa bayad ngayong buwan, kaya tumataas ito kapag may nabayarang due. Sa Puwedeng gastusin, bawas na rin ang naibayad mo ngayong buwan. Iyon ang sundan sa paggastos.",
     },
     interest: {
-      question: "Kailan idinadagdag ang tubo?",
+      question: "Kailan idinadagdag ang interes?",
       answer:
-        "Sa utang na may buwanang tubo, paglampas ng bawat due date, o sa mismong araw kung doon ka magbabayad. Sa panimulang balanse kinukuwenta ang flat, at sa natitira ang diminishing. Hindi pinapatungan ng Siloy ng tubo ang tubo.",
+        "Sa utang na may buwanang interes, paglampas ng bawat due date, o sa mismong araw kung doon ka magbabayad. Sa panimulang balanse kinukuwenta ang flat, at sa natitira ang paliit. Hindi pinapatungan ng Siloy ng interes ang interes.",
     },
     missingAlert: {
       question: "Hindi dumating ang paalala",
@@ -66,17 +66,17 @@ export const help: Translation<"help"> = {
     invite: {
       question: "Paano mag-share ng bayarin sa pamilya?",
       answer:
-        "Buksan ito, piliin ang Mag-invite, at ilagay ang email niya. Hanggang tingin lang ang tagatingin; puwede ring magtala ng bayad ang tagabayad. Ikaw lang ang makakapag-edit o makakapagbura nito. Walang email na imbitasyon ang Siloy, kaya sabihan mo siya.",
+        "Buksan ito, piliin ang Mag-invite, at ilagay ang email niya. Hanggang tingin lang ang tagatingin; puwede ring magtala ng bayad ang tagabayad. Ikaw lang ang makakapag-edit o makakapagbura nito. Walang email na invite ang Siloy, kaya sabihan mo siya.",
     },
     missingInvite: {
-      question: "Hindi ko makita ang imbitasyon",
+      question: "Hindi ko makita ang invite",
       answer:
-        "Mag-sign in gamit ang email na in-invite, saka buksan ang Settings › Mga imbitasyon. Lalabas lang ang mga imbitasyon kapag na-verify mo na ang email.",
+        "Mag-sign in gamit ang email na in-invite, saka buksan ang Settings › Mga invite. Lalabas lang ang mga invite kapag na-verify mo na ang email.",
     },
     offline: {
       question: "Ano ang gumagana kahit walang internet?",
       answer:
-        "Pagdagdag ng utang, pagtala ng bayad, mga paalala at badyet. Naka-save sa phone ang mga pagbabago at masi-sync kapag online ka na. Kailangan ng internet sa pag-sign in, imbitasyon, cloud backup, Premium at Kumita.",
+        "Pagdagdag ng utang, pagtala ng bayad, mga paalala at budget. Naka-save sa phone ang mga pagbabago at masi-sync kapag online ka na. Kailangan ng internet sa pag-sign in, invite, cloud backup, Premium at Kumita.",
     },
     newPhone: {
       question: "Magpapalit ako ng phone",
@@ -86,12 +86,12 @@ export const help: Translation<"help"> = {
     restore: {
       question: "May nabura ako nang hindi sinasadya",
       answer:
-        "Kung may backup ka bago ito nabura, i-restore iyon sa Settings › Backup at restore. Babalik din sa araw na iyon ang iba mong tala, kaya basahin muna ang buod bago kumpirmahin.",
+        "Kung may backup ka bago ito nabura, i-restore iyon sa Settings › Backup at restore. Babalik din sa araw na iyon ang iba mong record, kaya basahin muna ang buod bago kumpirmahin.",
     },
     forgottenPin: {
       question: "Nakalimutan ko ang PIN ko",
       answer:
-        "Piliin ang Nakalimutan ang PIN sa lock screen, saka mag-sign in gamit ang password mo. Maaalis ang PIN, at hindi mawawala ang mga tala mo.",
+        "Piliin ang Nakalimutan ang PIN sa lock screen, saka mag-sign in gamit ang password mo. Maaalis ang PIN, at hindi mawawala ang mga record mo.",
     },
   },
   about: {
@@ -100,7 +100,7 @@ export const help: Translation<"help"> = {
     version: "Bersyon {{version}}",
     purpose: {
       title: "Para sa pamilyang Pilipino",
-      body: "Pinagsasama ng Siloy ang mga bill, hulugan at utang mo, nagpapaalala hanggang mabayaran, at ipinapakita ang tira sa sweldo. Libre ang paglilista, mga paalala, pag-share at badyet, at walang ads.",
+      body: "Pinagsasama ng Siloy ang mga bill, hulugan at utang mo, nagpapaalala hanggang mabayaran, at ipinapakita ang tira sa sweldo. Libre ang paglilista, mga paalala, pag-share at budget, at walang ads.",
     },
     bird: {
       title: "Bakit siloy?",
@@ -117,19 +117,19 @@ export const help: Translation<"help"> = {
       "Walang ads at walang tracking ang Siloy. Hindi nito binabasa ang contacts, messages o lokasyon mo, at hindi nito kinokontak ang inutangan o pinautang mo.",
     collected: {
       title: "Ano ang itinatabi ng Siloy",
-      body: "Ang email, pangalan at mga kagustuhan mo, at ang mga inilalagay mo: utang, bayarin, pangalan ng nagpahiram at nanghiram, bayad, notes, litrato ng resibo, paalala, badyet at mga email na ini-invite mo. Itinatabi rin ang mga cloud backup mo, at isang random na ID ng bawat naka-sign in na phone para makarating doon ang mga update.",
+      body: "Ang email, pangalan at settings mo, at ang mga inilalagay mo: utang, bayarin, pangalan ng nagpahiram at nanghiram, bayad, notes, litrato ng resibo, paalala, budget at mga email na ini-invite mo. Itinatabi rin ang mga cloud backup mo, at isang random na ID ng bawat naka-sign in na phone para makarating doon ang mga update.",
     },
     storage: {
       title: "Saan ito nakatabi",
-      body: "Sa phone mo at sa Firebase ng Google, na siya ring humahawak ng password at pag-sign in mo. Naka-encrypt ang mga tala habang papunta roon, pero hindi end to end, kaya maa-access ang mga ito ng nagpapatakbo ng mga server ng Siloy.",
+      body: "Sa phone mo at sa Firebase ng Google, na siya ring humahawak ng password at pag-sign in mo. Naka-encrypt ang mga record habang papunta roon, pero hindi end to end, kaya maa-access ang mga ito ng nagpapatakbo ng mga server ng Siloy.",
     },
     access: {
-      title: "Ano ang kita ng ibang user",
-      body: "Ang ishe-share mo lang. Kita ng in-invite mo ang pangalan mo, o ang unang bahagi ng email mo kung wala kang inilagay, at ang pangalan ng utang o bayarin. Kapag tinanggap niya, kita na niya ang detalye, notes, history, resibo at mga kasali rito. Puwede mo siyang alisin kahit kailan. Hindi ipinapakita sa kanya ang badyet at iba mong utang.",
+      title: "Ano ang nakikita ng ibang user",
+      body: "Ang ishe-share mo lang. Nakikita ng in-invite mo ang pangalan mo, o ang unang bahagi ng email mo kung wala kang inilagay, at ang pangalan ng utang o bayarin. Kapag tinanggap niya, makikita na niya ang detalye, notes, history, resibo at mga kasali rito. Puwede mo siyang alisin kahit kailan. Hindi ipinapakita sa kanya ang budget at iba mong utang.",
     },
     earnings: {
       title: "Premium at referral",
-      body: "Sa Premium, tala lang ng subscription ang itinatabi ng Siloy; hindi nito nakikita ang card mo. Kung may ginamit kang code sa pag-sign up, kita ng may-ari nito na may nag-sign up at kung nagbayad ng Premium, pero hindi kung sino. Kapag humiling ka ng payout, kita ng mga administrator ng programa ang ibinigay mong detalye ng account.",
+      body: "Sa Premium, record lang ng subscription ang itinatabi ng Siloy; hindi nito nakikita ang card mo. Kung may ginamit kang code sa pag-sign up, nakikita ng may-ari nito na may nag-sign up at kung nagbayad ng Premium, pero hindi kung sino. Kapag nag-request ka ng payout, nakikita ng mga administrator ng programa ang ibinigay mong detalye ng account.",
     },
     permissions: {
       title: "Mga permission",
@@ -137,15 +137,15 @@ export const help: Translation<"help"> = {
     },
     device: {
       title: "Sa phone na ito",
-      body: "Hindi lumalabas sa phone na ito ang PIN mo, at hindi natatanggap ng Siloy ang fingerprint o mukha mo. Mga screen ang nila-lock ng PIN; hindi nito ine-encrypt ang mga tala o tinatakpan ang notifications. Maitatago ang halaga sa mga alert sa Settings › Mga paalala.\n\nPag-sign out mo, maaalis sa phone ang mga tala mo, maliban sa hindi pa naka-sync.",
+      body: "Hindi lumalabas sa phone na ito ang PIN mo, at hindi natatanggap ng Siloy ang fingerprint o mukha mo. Mga screen ang nila-lock ng PIN; hindi nito ine-encrypt ang mga record o tinatakpan ang notifications. Maitatago ang halaga sa mga alert sa Settings › Mga paalala.\n\nPag-sign out mo, maaalis sa phone ang mga record mo, maliban sa hindi pa naka-sync.",
     },
     export: {
       title: "Pagkuha ng kopya",
-      body: "I-export ang mga tala at resibo mo kahit kailan sa Settings › Backup at restore. Hindi naka-encrypt ang file, kaya itabi ito nang maayos.",
+      body: "I-export ang mga record at resibo mo kahit kailan sa Settings › Backup at restore. Hindi naka-encrypt ang file, kaya itabi ito nang maayos.",
     },
     deletion: {
       title: "Pagbura",
-      body: "Natatago ang utang na binura mo, pero nasa server pa ito kasama ang mga bayad at resibo hanggang burahin mo ang account. Binubura ng Settings › Burahin ang account ang mga tala, resibo at cloud backup mo.\n\nTatlo ang maiiwan: ang mga bayad at resibong idinagdag mo sa utang ng iba; ang tala ng subscription, referral at payout na wala nang pangalan o detalye ng account mo; at ang random na ID ng account mo, para malaman ng iba mong phone na dapat burahin ang kopya nila.",
+      body: "Natatago ang utang na binura mo, pero nasa server pa ito kasama ang mga bayad at resibo hanggang burahin mo ang account. Binubura ng Settings › Burahin ang account ang mga record, resibo at cloud backup mo.\n\nTatlo ang maiiwan: ang mga bayad at resibong idinagdag mo sa utang ng iba; ang record ng subscription, referral at payout na wala nang pangalan o detalye ng account mo; at ang random na ID ng account mo, para malaman ng iba mong phone na dapat burahin ang kopya nila. Kung nag-sign up ka gamit ang referral code, puwede ring itabi ng Siloy ang naka-scramble na email mo, para lang hindi ito ma-refer nang dalawang beses.",
     },
   },
   terms: {
@@ -154,7 +154,7 @@ export const help: Translation<"help"> = {
       "Listahan at tagapaalala ang Siloy. Hindi ito nagpapautang, naniningil o nagbabayad ng bill para sa iyo, at hindi ito payong pinansyal o legal.",
     figures: {
       title: "Sa iyo galing ang mga halaga",
-      body: "Kinukuwenta ang balanse, tubo, plano at statement mula sa inilalagay mo at ng mga ka-share mo. Puwedeng iba ang kuwenta ng nagpautang o may dagdag silang singil, kaya magtanong muna sa kanila bago umasa sa isang halaga. Walang nababayaran sa pagtala lang ng bayad sa Siloy.",
+      body: "Kinukuwenta ang balanse, interes, plano at statement mula sa inilalagay mo at ng mga ka-share mo. Puwedeng iba ang kuwenta ng nagpautang o may dagdag silang singil, kaya magtanong muna sa kanila bago umasa sa isang halaga. Walang nababayaran sa pagtala lang ng bayad sa Siloy.",
     },
     reminders: {
       title: "Nakadepende sa phone ang mga paalala",
@@ -170,15 +170,15 @@ export const help: Translation<"help"> = {
     },
     premium: {
       title: "Premium",
-      body: "Opsyonal ang Premium. Kung available, subscription ito sa App Store o Google Play, sa presyong ipinapakita bago ka mag-subscribe. Nagre-renew ito hanggang kanselahin mo sa store, na siya ring bahala sa refund. Kapag natapos ito, sa iyo pa rin ang mga tala at backup mo.",
+      body: "Opsyonal ang Premium. Kung available, subscription ito sa App Store o Google Play, sa presyong ipinapakita bago ka mag-subscribe. Nagre-renew ito hanggang i-cancel mo sa store, na siya ring bahala sa refund. Kapag natapos ito, sa iyo pa rin ang mga record at backup mo.",
     },
     referrals: {
       title: "Mga referral",
-      body: "Hindi garantisado ang kita. May isang komisyon ka sa unang bayad sa Premium ng nag-sign up gamit ang code mo. Pending ito nang {{releaseDelayDays}} araw, puwedeng i-hold para suriin, at makakansela kapag may refund sa loob ng mga araw na iyon. Mula {{minimumPayout}} ang payout, paisa-isa. Nasa tab na Kumita ang buong tuntunin ng programa.",
+      body: "Hindi garantisado ang kita. May isang komisyon ka sa unang bayad sa Premium ng nag-sign up gamit ang code mo. Pending ito nang {{releaseDelayDays}} araw, puwedeng i-hold para suriin, at mawawala kapag may refund sa loob ng mga araw na iyon. Mula {{minimumPayout}} ang payout, paisa-isa. Nasa tab na Kumita ang buong tuntunin ng programa.",
     },
     leaving: {
       title: "Pag-alis",
-      body: "Mabubura mo ang account sa Settings, maliban kung may paparating na payout. Mawawala ang kitang hindi pa naipapadala. Hindi nakakansela ang subscription sa store kapag binura ang account.",
+      body: "Mabubura mo ang account sa Settings, maliban kung may paparating na payout. Mawawala ang kitang hindi pa naipapadala. Tuloy pa rin ang subscription sa store kahit burahin ang account.",
     },
   },
 };

@@ -122,7 +122,7 @@ export const obligationForm: Translation<"obligationForm"> = {
     scope: "Kailan magsisimula ang pagbabago?",
   },
   hints: {
-    name: "Meralco, hulog sa motor, utang kay Ate…",
+    name: "Meralco, utang kay Ate…",
     dueDay: "1 hanggang 31",
     startBalance: "Ang utang bago ang mga bayad at singil na nakatala rito.",
     principal: "Opsyonal. Ipinapakita ang totoong gastos, at hindi binabago ang balanse.",

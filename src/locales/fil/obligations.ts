@@ -6,11 +6,11 @@ export const obligations: Translation<"obligations"> = {
   tabs: {
     active: "Aktibo",
     paid: "Bayad na",
-    shared: "Naka-share sa akin",
+    shared: "Naka-share",
     archived: "Naka-archive",
   },
   search: "Maghanap",
-  searchField: "Pangalan, inutangan o note",
+  searchField: "Pangalan, tao o note",
   closeSearch: "Isara ang paghahanap",
   people: "Mga tao",
   filter: {

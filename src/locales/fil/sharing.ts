@@ -47,7 +47,7 @@ export const sharing: Translation<"sharing"> = {
     message: "I-message siya",
     messageHint: "Hindi nag-e-email ng invite ang Siloy, kaya sabihan mo siya",
     messageText:
-      "Na-share ko sa iyo ang {{name}} sa Siloy. Mag-sign in o mag-sign up gamit ang {{email}}, tapos buksan ang Naka-share sa akin > Mga invite.",
+      "Na-share ko sa iyo ang {{name}} sa Siloy. Mag-sign in o mag-sign up gamit ang {{email}}, tapos buksan ang Bayarin > Naka-share > Mga invite.",
     changeRole: { viewer: "Gawing tagatingin", payer: "Gawing tagabayad" },
     roleChanged: {
       viewer: "Puwede na lang tumingin si {{person}}",

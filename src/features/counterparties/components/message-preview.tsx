@@ -48,7 +48,8 @@ export function MessagePreview({
       />
       <Card>
         <AppText selectable testID="message-preview">
-          {text}
+          {/* The word joiner keeps a minus sign on the line of its amount. */}
+          {text.replaceAll("−₱", "−\u2060₱")}
         </AppText>
       </Card>
       <AppText variant="caption" color="muted">

@@ -11,7 +11,7 @@ import { EmptyState, LoadingState } from "@/components/layout/screen-states";
 import { ObligationRow } from "@/components/obligations/obligation-row";
 import { IconButton } from "@/components/ui/icon-button";
 import { Pill, PillGroup } from "@/components/ui/pills";
-import { Row } from "@/components/ui/stack";
+import { Column, Row } from "@/components/ui/stack";
 import { useAccount, useAccountState, useIsDownloading, useToday } from "@/data/hooks/use-account";
 import { useLocalValue } from "@/data/hooks/use-local-value";
 import type { ObligationItem } from "@/domain/ledger/summary";
@@ -74,6 +74,26 @@ export function ObligationListScreen({ requestedTab }: { requestedTab?: string }
     [account],
   );
   const emptyKind = sortedItems.length > 0 ? "filtered" : tab;
+  const filterPills = (
+    <Column>
+      <PillGroup
+        role="tab"
+        label={t("tabsLabel")}
+        options={tabOptions}
+        value={tab}
+        onChange={(value) => router.setParams({ tab: value })}
+      />
+      {category !== "all" && (
+        <Row>
+          <Pill
+            icon="close"
+            label={t(`common:categories.${category}`)}
+            onPress={() => setCategory("all")}
+          />
+        </Row>
+      )}
+    </Column>
+  );
 
   return (
     <ListScreen
@@ -95,29 +115,19 @@ export function ObligationListScreen({ requestedTab }: { requestedTab?: string }
         </>
       }
       toolbar={
+        query === null ? (
+          filterPills
+        ) : (
+          <SearchBox label={t("searchField")} value={query} onChangeText={setQuery} autoFocus />
+        )
+      }
+      // While searching, the pills scroll away to leave the results room above the keyboard.
+      header={
         <>
-          {query !== null && (
-            <SearchBox label={t("searchField")} value={query} onChangeText={setQuery} autoFocus />
-          )}
-          <PillGroup
-            role="tab"
-            label={t("tabsLabel")}
-            options={tabOptions}
-            value={tab}
-            onChange={(value) => router.setParams({ tab: value })}
-          />
-          {category !== "all" && (
-            <Row>
-              <Pill
-                icon="close"
-                label={t(`common:categories.${category}`)}
-                onPress={() => setCategory("all")}
-              />
-            </Row>
-          )}
+          {query !== null && filterPills}
+          {tab === "shared" && <SharedTabHeader />}
         </>
       }
-      header={tab === "shared" && <SharedTabHeader />}
       items={visibleItems}
       getKey={(item) => item.obligation.id}
       renderRow={(item) => (

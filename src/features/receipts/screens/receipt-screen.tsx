@@ -74,7 +74,7 @@ export function ReceiptScreen(target: ReceiptTarget): ReactElement {
         {receipt ? (
           <ReceiptViewer key={receipt.id} receipt={receipt} />
         ) : (
-          <ScrollView>
+          <ScrollView tabIndex={0}>
             <EmptyState title={t("empty.title")} message={t("empty.message")} />
           </ScrollView>
         )}
