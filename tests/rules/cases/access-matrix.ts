@@ -129,6 +129,7 @@ const ACCESS_MATRIX = [
     "inviteQuotas",
     "pushDeliveries",
     "referralCodes",
+    "referredEmails",
     "referredUsers",
     "subscriptions",
     "unknownCollection",
