@@ -22,6 +22,8 @@ const ERROR_MESSAGES: Record<string, string> = {
   forbidden: "This account does not have the admin claim. See docs/back-office.md.",
   not_found: "No record has that ID.",
   status_final: "The record's status is final and cannot change.",
+  payout_unfunded:
+    "This payout includes a commission that was refunded. Reject it, so that the user can request the rest.",
   commission_committed:
     "A payout has drawn on this commission. If that payout is still open, reject it first.",
 };

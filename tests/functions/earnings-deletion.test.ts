@@ -8,7 +8,12 @@ import { requestPayout } from "../../functions/src/earnings/request-payout";
 import { buildStoreEvents } from "../support/earnings-arbitraries";
 import { buildCommission, buildPayout, buildPayoutRequest } from "../support/earnings-records";
 import { createReferralScenario, readDocumentData } from "../support/earnings-server";
-import { adminFirestore, seedRecords, serverDependencies } from "../support/emulator-admin";
+import {
+  adminAuth,
+  adminFirestore,
+  seedRecords,
+  serverDependencies,
+} from "../support/emulator-admin";
 
 const COLLECTIONS = [
   "referralCodes",
@@ -100,5 +105,21 @@ describe("deleting an account", () => {
     expect(await readDocumentData(`referrals/${returningUser.referralId}`)).toMatchObject({
       status: "ineligible",
     });
+  });
+
+  it("lets the same address be referred again only until it has earned a commission", async () => {
+    const { referUser, listCommissions } = await createReferralScenario();
+    const recreateAccount = async ({ userId, email }) => {
+      await deleteEarnings({ userId });
+      await adminAuth.deleteUser(userId);
+      return { email, userId: (await adminAuth.createUser({ email: email.toUpperCase() })).uid };
+    };
+    const secondAccount = await referUser(await recreateAccount(await referUser()));
+    await secondAccount.claimReceipt();
+
+    await expect(referUser(await recreateAccount(secondAccount))).rejects.toMatchObject({
+      reason: "previously_referred",
+    });
+    expect(await listCommissions()).toMatchObject([{ id: secondAccount.referralId }]);
   });
 });

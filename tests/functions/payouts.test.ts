@@ -30,20 +30,25 @@ async function createReferrer(availableAmount) {
 }
 
 describe("requestPayout", () => {
-  it("lets exactly one of 20 concurrent requests succeed", async () => {
-    // In-process, since the emulator would run only two of the requests at a time.
-    const { userId, listPayouts } = await createReferrer(20 * 50_000);
-    const results = await Promise.allSettled(
-      Array.from({ length: 20 }, () =>
-        requestPayout(serverDependencies, { uid: userId }, buildPayoutRequest()),
-      ),
-    );
-    const failures = results.filter(({ status }) => status === "rejected");
-    expect(failures.map(({ reason }) => reason.reason ?? reason)).toEqual(
-      Array(19).fill("payout_open"),
-    );
-    expect(await listPayouts()).toHaveLength(1);
-  });
+  // The emulator runs two calls at a time, so only the in-process handler makes all 20 contend.
+  it.each(["callable", "handler"])(
+    "lets exactly one of 20 concurrent requests to the %s succeed",
+    async (entryPoint) => {
+      const { userId, submitRequest, listPayouts } = await createReferrer(20 * 50_000);
+      const results = await Promise.allSettled(
+        Array.from({ length: 20 }, () =>
+          entryPoint === "callable"
+            ? submitRequest(buildPayoutRequest())
+            : requestPayout(serverDependencies, { uid: userId }, buildPayoutRequest()),
+        ),
+      );
+      const failures = results.filter(({ status }) => status === "rejected");
+      expect(failures.map(({ reason }) => reason.reason ?? reason)).toEqual(
+        Array(19).fill("payout_open"),
+      );
+      expect(await listPayouts()).toHaveLength(1);
+    },
+  );
 
   it("enforces the minimum, the balance, a valid account and one open payout", async () => {
     const { submitRequest, listPayouts } = await createReferrer(120_000);

@@ -66,9 +66,10 @@ describe("the trigger on a new row", () => {
     expect(listRecipients("sync")).toEqual([]);
   });
 
-  it("requests one sync of everyone for a commit that changes nextDue", async () => {
+  it("requests one sync of everyone for a commit that changes nextDue, despite an invalid row", async () => {
     const { commitRows, triggerRows, triggerUpdate, listRecipients } = await seedSharedDebt();
     await triggerUpdate({ dueDate: "2027-01-15" });
+    await commitRows({ method: "x".repeat(61) });
     await triggerRows(await commitRows({}, { kind: "waiver" }));
     expect(listRecipients("sync")).toEqual(ALL_ROLES);
   });

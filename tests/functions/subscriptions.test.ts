@@ -1,4 +1,6 @@
-import { describe, expect, it, vi } from "vitest";
+import { randomUUID } from "node:crypto";
+
+import { describe, expect, it, onTestFinished, vi } from "vitest";
 
 import { verifyPurchaseContract } from "@/domain/earnings/callables";
 import { FUNCTIONS_REGION } from "@/domain/functions-region";
@@ -10,10 +12,17 @@ import {
 } from "../../functions/src/earnings/scheduled-jobs";
 import { TEST_ENDPOINTS } from "../../scripts/lib/endpoints";
 import { buildStoreEvents } from "../support/earnings-arbitraries";
-import { buildPayout } from "../support/earnings-records";
-import { createReferralScenario } from "../support/earnings-server";
-import { listDocuments, seedRecords, serverDependencies } from "../support/emulator-admin";
+import { buildCommission, buildPayout } from "../support/earnings-records";
+import { createReferralScenario, readDocumentData } from "../support/earnings-server";
+import {
+  adminFirestore,
+  listDocuments,
+  seedRecords,
+  serverDependencies,
+} from "../support/emulator-admin";
 import { connectClient } from "../support/emulator-client";
+
+vi.mock("firebase-functions/logger");
 
 const { host, ports, projectId } = TEST_ENDPOINTS;
 const NOTIFICATION_URL = `http://${host}:${ports.functions}/${projectId}/${FUNCTIONS_REGION}/receiveStoreNotification`;
@@ -97,20 +106,62 @@ describe("a subscription", () => {
     expect((await unreportedUser.readProfile()).isPremium).toBe(false);
   });
 
-  it("voids a released commission on a delayed refund, unless a payout has drawn on it", async () => {
+  it("voids a released commission on a delayed refund, as soon as the balance covers it", async () => {
     const scenario = await createReferralScenario({ commissionAmount: 50_000 });
+    const { dependencies, convertUser, applyAction, advanceDays, loadBalances } = scenario;
     const { userId } = scenario.referrer;
-    const users = [await scenario.convertUser(), await scenario.convertUser()];
-    scenario.advanceDays(30);
-    await releaseDueCommissions(scenario.dependencies);
-    await seedRecords({ payouts: [buildPayout({ userId })] });
-    for (const user of users)
-      await user.deliverEvent(buildStoreEvents(scenario.startTime).earlyRefund);
+    const { earlyRefund } = buildStoreEvents(scenario.startTime);
+    const users = [await convertUser(), await convertUser(), await convertUser()];
+    const payouts = [buildPayout({ userId, amount: 100_000 }), buildPayout({ userId })];
+    const releaseTime = advanceDays(30);
+    await releaseDueCommissions(dependencies);
+    await seedRecords({ payouts: [payouts[0]] });
 
-    expect(await scenario.loadBalances()).toMatchObject({ availableAmount: 0, openAmount: 50_000 });
+    await users[0].deliverEvent(earlyRefund);
+    await users[1].deliverEvent(earlyRefund);
+    advanceDays(1);
+    await users[1].deliverEvent(earlyRefund);
+    expect(await loadBalances()).toMatchObject({ availableAmount: 0, openAmount: 100_000 });
     expect(await listDocuments("auditEvents", "userId", userId)).toMatchObject([
-      { action: "refund_unrecovered", targetId: users[1].referralId },
+      { action: "refund_unrecovered", targetId: users[1].referralId, createdAt: releaseTime },
     ]);
+    await expect(applyAction("payout_processing", payouts[0].id)).rejects.toMatchObject({
+      reason: "payout_unfunded",
+    });
+    await applyAction("payout_rejected", payouts[0].id, "A referral was refunded");
+    expect(await loadBalances()).toMatchObject({ availableAmount: 50_000, openAmount: 0 });
+
+    await seedRecords({ payouts: [payouts[1]] });
+    await applyAction("payout_sent", payouts[1].id);
+    await users[2].deliverEvent(earlyRefund);
+    const { referralId } = await convertUser();
+    advanceDays(30);
+    await releaseDueCommissions(dependencies);
+    expect(await loadBalances()).toMatchObject({ availableAmount: 0, paidAmount: 50_000 });
+    expect(
+      (await scenario.listCommissions()).filter(({ status }) => status !== "void"),
+    ).toMatchObject([{ id: referralId, status: "paid" }]);
+  });
+});
+
+describe("releaseDueCommissions", () => {
+  it("releases the commissions behind a page of invalid ones, and fails the run", async () => {
+    const dueFields = { status: "pending", isHeld: false, availableAt: 1 };
+    const invalidIds = Array.from({ length: 50 }, (_, index) => `invalid-${index}`);
+    const commission = buildCommission({ ...dueFields, referrerId: randomUUID(), availableAt: 2 });
+    await seedRecords({
+      commissions: [commission, ...invalidIds.map((id) => ({ ...dueFields, id }))],
+    });
+    onTestFinished(async () => {
+      await Promise.all(invalidIds.map((id) => adminFirestore.doc(`commissions/${id}`).delete()));
+    });
+
+    await expect(
+      releaseDueCommissions({ ...serverDependencies, getCurrentTime: () => 2 }),
+    ).rejects.toThrow("failureCount = 50");
+    expect(await readDocumentData(`commissions/${commission.id}`)).toMatchObject({
+      status: "available",
+    });
   });
 });
 

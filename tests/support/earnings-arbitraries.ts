@@ -33,6 +33,11 @@ export function expectConsistentEarnings({ commissions, payouts }) {
     sumAmounts(commissions.filter(({ status }) => status !== "void")),
   );
   expect(Math.min(...Object.values(balances))).toBeGreaterThanOrEqual(0);
+  expect(
+    commissions.filter(
+      ({ isRefundUnrecovered, amount }) => isRefundUnrecovered && amount <= availableAmount,
+    ),
+  ).toEqual([]);
   expect(sumAmounts(commissions.filter(({ status }) => status === "paid"))).toBeLessThanOrEqual(
     paidAmount,
   );

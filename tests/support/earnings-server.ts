@@ -46,8 +46,8 @@ export async function createReferralScenario({ commissionAmount = 5_000 } = {}) 
   });
 
   /** Signs a new user up with the code. They have a receipt, which they have not yet claimed. */
-  async function referUser() {
-    const user = await createUser();
+  async function referUser(existingUser?) {
+    const user = existingUser ?? (await createUser());
     await applyReferral(
       { ...dependencies, getCurrentTime: Date.now },
       { uid: user.userId },

@@ -7,6 +7,7 @@ import {
 } from "@/domain/backup/cloud-backup";
 
 import type { FunctionDependencies } from "../dependencies";
+import { processMatches } from "../process-matches";
 
 /** An upload that is not complete after this long has been abandoned. */
 const UPLOAD_TIMEOUT_MS = 24 * 60 * 60_000;
@@ -45,16 +46,15 @@ export async function publishBackup(
 }
 
 /** Deletes abandoned uploads and finishes interrupted deletions. It never deletes a complete backup. */
-export async function deleteIncompleteBackups({
+export function deleteIncompleteBackups({
   firestore,
   getCurrentTime,
 }: FunctionDependencies): Promise<void> {
-  const { docs } = await firestore
+  const incompleteBackups = firestore
     .collection(BACKUP_COLLECTION)
-    .where("status", "in", ["uploading", "deleting"])
-    .get();
-  for (const snapshot of docs) {
+    .where("status", "in", ["uploading", "deleting"]);
+  return processMatches(incompleteBackups, async (snapshot) => {
     if (getCurrentTime() - getCreationTime(snapshot) > UPLOAD_TIMEOUT_MS)
       await deleteBackup(snapshot.ref);
-  }
+  });
 }

@@ -4,6 +4,8 @@ import { CallableError } from "@/domain/callable-contract";
 import { OPEN_PAYOUT_STATUSES } from "@/domain/earnings/balances";
 
 import type { FunctionDependencies } from "../dependencies";
+import { findAccount } from "../sharing/find-account";
+import { locateReferredEmail } from "./referrals";
 
 const PAGE_SIZE = 400;
 
@@ -39,9 +41,16 @@ async function removeOwner(
   }
 }
 
-/** Deletes the user's own code and their link to the referral through which they signed up. */
-function deleteReferralLinks(firestore: Firestore, userId: string): Promise<void> {
-  return firestore.runTransaction(async (transaction) => {
+/**
+ * Deletes the user's own code and their link to the referral through which they signed up. If that
+ * referral converted or was barred, their address cannot be referred again.
+ */
+async function deleteReferralLinks(
+  { firestore, auth }: FunctionDependencies,
+  userId: string,
+): Promise<void> {
+  const email = (await findAccount(auth, { uid: userId }))?.email;
+  await firestore.runTransaction(async (transaction) => {
     const codes = await transaction.get(
       firestore.collection("referralCodes").where("userId", "==", userId),
     );
@@ -50,6 +59,7 @@ function deleteReferralLinks(firestore: Firestore, userId: string): Promise<void
       const referral = await transaction.get(firestore.doc(`referrals/${link.get("referralId")}`));
       if (referral.get("status") === "signed_up")
         transaction.update(referral.ref, { status: "ineligible" });
+      else if (email) transaction.set(locateReferredEmail(firestore, email), {});
       transaction.delete(link.ref);
     }
     codes.forEach(({ ref }) => transaction.delete(ref));
@@ -58,11 +68,12 @@ function deleteReferralLinks(firestore: Firestore, userId: string): Promise<void
 
 /** Keeps the user's money records and receipt claims, without anything that identifies them. Idempotent. */
 export async function anonymizeEarnings(
-  { firestore }: FunctionDependencies,
+  dependencies: FunctionDependencies,
   userId: string,
 ): Promise<void> {
+  const { firestore } = dependencies;
   // In this order, no step leaves a way to create a document that an earlier step would have changed.
-  await deleteReferralLinks(firestore, userId);
+  await deleteReferralLinks(dependencies, userId);
   await removeOwner(firestore, "subscriptions", "userId", userId);
   await removeOwner(firestore, "referrals", "referrerId", userId);
   await removeOwner(firestore, "commissions", "referrerId", userId);

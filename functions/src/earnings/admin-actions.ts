@@ -3,7 +3,7 @@ import type { z } from "zod";
 
 import { CallableError } from "@/domain/callable-contract";
 import type { AdminAction } from "@/domain/earnings/admin-callables";
-import { releaseCommission, settleCommissions } from "@/domain/earnings/commissions";
+import { isOpenPayoutUnfunded, releaseCommission } from "@/domain/earnings/commissions";
 import { isPayoutOpen } from "@/domain/earnings/payouts";
 import {
   type Commission,
@@ -14,7 +14,7 @@ import {
 } from "@/domain/earnings/records";
 import type { Centavos } from "@/domain/money";
 
-import { planVoid, readDocument, readEarnings } from "./documents";
+import { planVoid, readDocument, readEarnings, updateEarnings } from "./documents";
 
 interface ActionContext {
   firestore: Firestore;
@@ -41,15 +41,20 @@ async function readTarget<Value>(
   return target;
 }
 
-function writeCommission({ firestore, transaction }: ActionContext, commission: Commission): void {
-  transaction.set(firestore.doc(`commissions/${commission.id}`), commission);
+async function writeCommission(
+  { firestore, transaction }: ActionContext,
+  commission: Commission,
+): Promise<void> {
+  await updateEarnings(firestore, transaction, commission.referrerId, {
+    commissions: [commission],
+  });
 }
 
 async function approveCommission(context: ActionContext): Promise<ActionResult> {
   const commission = await readTarget(context, "commissions", commissionSchema);
   if (commission.status === "void") throw new CallableError("status_final");
   if (!commission.isHeld) return null;
-  writeCommission(
+  await writeCommission(
     context,
     releaseCommission({ ...commission, isHeld: false }, context.currentTime),
   );
@@ -60,7 +65,7 @@ async function applyVoid(context: ActionContext, commission: Commission): Promis
   if (commission.status === "void") return null;
   const voidedCommission = await planVoid(context.firestore, context.transaction, commission);
   if (!voidedCommission) throw new CallableError("commission_committed");
-  writeCommission(context, voidedCommission);
+  await writeCommission(context, voidedCommission);
   return { userId: commission.referrerId, amount: commission.amount };
 }
 
@@ -76,19 +81,18 @@ async function markReferralIneligible(context: ActionContext): Promise<ActionRes
 }
 
 async function markPayout(context: ActionContext, status: Payout["status"]): Promise<ActionResult> {
-  const { firestore, transaction, targetId, reason } = context;
+  const { firestore, transaction, reason } = context;
   const storedPayout = await readTarget(context, "payouts", payoutSchema);
   if (storedPayout.status === status) return null;
   if (!isPayoutOpen(storedPayout)) throw new CallableError("status_final");
 
   const payout = { ...storedPayout, status, reason };
-  if (status === "sent" && payout.userId) {
-    const { commissions, payouts } = await readEarnings(firestore, transaction, payout.userId);
-    const otherPayouts = payouts.filter(({ id }) => id !== targetId);
-    for (const commission of settleCommissions({ commissions, payouts: [...otherPayouts, payout] }))
-      writeCommission(context, commission);
+  // `sent` records a transfer that has happened, so only the start of one can be refused.
+  if (status === "processing" && payout.userId) {
+    const earnings = await readEarnings(firestore, transaction, payout.userId);
+    if (isOpenPayoutUnfunded(earnings)) throw new CallableError("payout_unfunded");
   }
-  transaction.set(firestore.doc(`payouts/${targetId}`), payout);
+  await updateEarnings(firestore, transaction, payout.userId, { payouts: [payout] });
   return { userId: payout.userId, amount: payout.amount };
 }
 

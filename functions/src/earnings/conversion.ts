@@ -7,7 +7,7 @@ import type { SubscriptionEvent } from "@/domain/earnings/subscription-events";
 
 import type { FunctionDependencies } from "../dependencies";
 import { recordAuditEvent } from "./audit";
-import { planVoid, readDocument } from "./documents";
+import { planVoid, readDocument, updateEarnings } from "./documents";
 
 export interface SubscriptionDependencies extends FunctionDependencies {
   /** Returns the amount of a new commission, in centavos. */
@@ -39,6 +39,27 @@ async function planCommission(
   });
 }
 
+/** Voids `commission`, or marks it for recovery from later earnings if a payout has drawn on it. */
+async function applyRefund(
+  { firestore, getCurrentTime }: FunctionDependencies,
+  transaction: Transaction,
+  commission: Commission,
+): Promise<void> {
+  const { id, referrerId, amount } = commission;
+  const voidedCommission = await planVoid(firestore, transaction, commission);
+  const writtenCommissions = await updateEarnings(firestore, transaction, referrerId, {
+    commissions: [voidedCommission ?? { ...commission, isRefundUnrecovered: true }],
+  });
+  if (!writtenCommissions.some(({ isRefundUnrecovered }) => isRefundUnrecovered)) return;
+  recordAuditEvent(firestore, transaction, {
+    action: "refund_unrecovered",
+    targetId: id,
+    userId: referrerId,
+    amount,
+    createdAt: getCurrentTime(),
+  });
+}
+
 /**
  * Brings `referral` and its commission in line with the `events` of the referred user's
  * subscription. It reads and then writes, so `transaction` must not have written yet.
@@ -49,27 +70,16 @@ export async function reconcileCommission(
   referral: Referral,
   events: readonly SubscriptionEvent[],
 ): Promise<void> {
-  const { firestore, getCurrentTime } = dependencies;
+  const { firestore } = dependencies;
   const reference = firestore.doc(`commissions/${referral.id}`);
   const storedCommission = await readDocument(transaction, reference, commissionSchema);
   const commission =
     storedCommission ?? (await planCommission(dependencies, transaction, referral, events));
-  if (!commission || commission.status === "void") return;
+  if (!commission || commission.status === "void" || commission.isRefundUnrecovered) return;
 
-  const reconciledCommission = isRefundedBeforeRelease(commission, events)
-    ? await planVoid(firestore, transaction, commission)
-    : commission;
-  if (!reconciledCommission) {
-    // The refund was reported after a payout had drawn on the commission.
-    return recordAuditEvent(firestore, transaction, {
-      action: "refund_unrecovered",
-      targetId: commission.id,
-      userId: commission.referrerId,
-      amount: commission.amount,
-      createdAt: getCurrentTime(),
-    });
-  }
-  if (reconciledCommission !== storedCommission) transaction.set(reference, reconciledCommission);
+  if (isRefundedBeforeRelease(commission, events))
+    await applyRefund(dependencies, transaction, commission);
+  else if (!storedCommission) transaction.create(reference, commission);
   if (!storedCommission) {
     transaction.update(firestore.doc(`referrals/${referral.id}`), {
       status: "converted",

@@ -1,7 +1,7 @@
 import type { DocumentReference, Firestore, Query, Transaction } from "firebase-admin/firestore";
 import type { z } from "zod";
 
-import { voidCommission } from "@/domain/earnings/commissions";
+import { applyEarningsChanges, voidCommission } from "@/domain/earnings/commissions";
 import {
   type Commission,
   type Earnings,
@@ -38,6 +38,32 @@ export async function readEarnings(
     commissions: await readQuery(transaction, commissions, commissionSchema),
     payouts: await readQuery(transaction, payouts, payoutSchema),
   };
+}
+
+/**
+ * Writes `changes` to the records of `userId` with the voids and settlements that follow from them,
+ * and resolves to the written commissions. `transaction` must not have written yet.
+ */
+export async function updateEarnings(
+  firestore: Firestore,
+  transaction: Transaction,
+  userId: string | undefined,
+  changes: Partial<Earnings>,
+): Promise<readonly Commission[]> {
+  let commissions = changes.commissions ?? [];
+  // A deleted referrer has no balance.
+  if (userId) {
+    const earnings = await readEarnings(firestore, transaction, userId);
+    const storedCommissions = new Set(earnings.commissions);
+    commissions = applyEarningsChanges(earnings, changes).commissions.filter(
+      (commission) => !storedCommissions.has(commission),
+    );
+  }
+  for (const commission of commissions)
+    transaction.set(firestore.doc(`commissions/${commission.id}`), commission);
+  for (const payout of changes.payouts ?? [])
+    transaction.set(firestore.doc(`payouts/${payout.id}`), payout);
+  return commissions;
 }
 
 /** Reading the marker in `transaction` serialises it with the deletion of the account. */

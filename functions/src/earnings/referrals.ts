@@ -1,4 +1,6 @@
-import { randomInt, randomUUID } from "node:crypto";
+import { hash, randomInt, randomUUID } from "node:crypto";
+
+import type { DocumentReference, Firestore } from "firebase-admin/firestore";
 
 import { CallableError } from "@/domain/callable-contract";
 import type { applyReferralContract } from "@/domain/earnings/callables";
@@ -10,6 +12,11 @@ import type { CallableHandler } from "../create-callable";
 import type { FunctionDependencies } from "../dependencies";
 import { stampSyncedAt } from "../stamp-synced-at";
 import { isAccountDeleted } from "./documents";
+
+/** Returns the empty document that bars a deleted account's `email` from a second referral. */
+export function locateReferredEmail(firestore: Firestore, email: string): DocumentReference {
+  return firestore.doc(`referredEmails/${hash("sha256", email.toLowerCase())}`);
+}
 
 /** Returns the user's code, and creates it on the first call. `referralCodes/{code}` makes it unique. */
 export function ensureReferralCode(
@@ -39,7 +46,8 @@ export const applyReferral: CallableHandler<typeof applyReferralContract> = asyn
   { uid: userId },
   { code },
 ) => {
-  const signedUpAt = Date.parse((await auth.getUser(userId)).metadata.creationTime);
+  const { email, metadata } = await auth.getUser(userId);
+  const signedUpAt = Date.parse(metadata.creationTime);
   await firestore.runTransaction(async (transaction) => {
     if (await isAccountDeleted(firestore, transaction, userId))
       throw new CallableError("unauthenticated");
@@ -57,6 +65,8 @@ export const applyReferral: CallableHandler<typeof applyReferralContract> = asyn
     const subscriptions = firestore.collection("subscriptions").where("userId", "==", userId);
     if (!(await transaction.get(subscriptions.limit(1))).empty)
       throw new CallableError("already_purchased");
+    if (email && (await transaction.get(locateReferredEmail(firestore, email))).exists)
+      throw new CallableError("previously_referred");
 
     const referral: Referral = { id: randomUUID(), referrerId, signedUpAt, status: "signed_up" };
     transaction.create(firestore.doc(`referrals/${referral.id}`), referral);

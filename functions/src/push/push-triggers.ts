@@ -48,7 +48,10 @@ async function didCommitChangeDue(
     commitTime.toMillis() / MILLISECONDS_PER_MINUTE + MANILA_OFFSET_MINUTES,
   );
   const computeDueState = (snapshots: QueryDocumentSnapshot[]): object => {
-    const rows = snapshots.map((snapshot) => paymentSchema.parse(snapshot.data()));
+    // Devices skip an invalid row too.
+    const rows = snapshots.flatMap(
+      (snapshot) => paymentSchema.safeParse(snapshot.data()).data ?? [],
+    );
     const { status, nextDue } = computeLedger(obligation, rows, today);
     return { status, nextDue };
   };

@@ -4,31 +4,41 @@ import { describe, expect, it } from "vitest";
 import { expectConsistentEarnings } from "../../../tests/support/earnings-arbitraries";
 import { buildCommission, buildPayout } from "../../../tests/support/earnings-records";
 import { computeBalances } from "./balances";
-import { releaseCommission, settleCommissions, voidCommission } from "./commissions";
+import { applyEarningsChanges, releaseCommission, voidCommission } from "./commissions";
 import { findPayoutRefusal, isPayoutOpen } from "./payouts";
 
 const arbitraryEvent = fc.record({
-  kind: fc.constantFrom("convert", "release", "void", "request", "processing", "sent", "rejected"),
+  kind: fc.constantFrom(
+    "convert",
+    "release",
+    "void",
+    "refund",
+    "request",
+    "processing",
+    "sent",
+    "rejected",
+  ),
   index: fc.nat(20),
   amount: fc.integer({ min: 1, max: 150 }).map((value) => value * 997),
 });
 
-function applyEvent(earnings, { kind, index, amount }) {
+function planChanges(earnings, { kind, index, amount }) {
   const { commissions, payouts } = earnings;
+  if (kind === "convert") return { commissions: [buildCommission({ amount, status: "pending" })] };
+  if (kind === "release")
+    return { commissions: commissions.map((other) => releaseCommission(other, Infinity)) };
+  if (kind === "request")
+    return findPayoutRefusal(amount, computeBalances(earnings))
+      ? {}
+      : { payouts: [buildPayout({ amount })] };
+  if (kind !== "void" && kind !== "refund")
+    return { payouts: payouts.filter(isPayoutOpen).map((payout) => ({ ...payout, status: kind })) };
+
   const commission = commissions[index % commissions.length];
-  if (kind === "convert") commissions.push(buildCommission({ amount, status: "pending" }));
-  else if (kind === "release")
-    earnings.commissions = commissions.map((other) => releaseCommission(other, Infinity));
-  else if (kind === "void") {
-    if (commission) Object.assign(commission, voidCommission(commission, earnings));
-  } else if (kind === "request") {
-    if (!findPayoutRefusal(amount, computeBalances(earnings)))
-      payouts.push(buildPayout({ amount }));
-  } else if (payouts.some(isPayoutOpen)) {
-    payouts.find(isPayoutOpen).status = kind;
-    for (const paidCommission of settleCommissions(earnings))
-      commissions[commissions.findIndex(({ id }) => id === paidCommission.id)] = paidCommission;
-  }
+  if (!commission) return {};
+  const keptCommission =
+    kind === "void" ? commission : { ...commission, isRefundUnrecovered: true };
+  return { commissions: [voidCommission(commission, earnings) ?? keptCommission] };
 }
 
 describe("computeBalances", () => {
@@ -59,9 +69,9 @@ describe("computeBalances", () => {
       fc.asyncProperty(
         fc.array(arbitraryEvent, { minLength: 30, maxLength: 60 }),
         async (events) => {
-          const earnings = { commissions: [], payouts: [] };
+          let earnings = { commissions: [], payouts: [] };
           for (const event of events) {
-            applyEvent(earnings, event);
+            earnings = applyEarningsChanges(earnings, planChanges(earnings, event));
             expectConsistentEarnings(earnings);
           }
           if (computeBalances(earnings).paidAmount > 0) paidRunCount++;

@@ -11,6 +11,7 @@ export const REFERRAL_REFUSALS = [
   "unknown_code",
   "own_code",
   "already_referred",
+  "previously_referred",
   "window_closed",
   "already_purchased",
 ] as const;

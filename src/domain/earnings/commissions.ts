@@ -50,6 +50,10 @@ export function isRefundedBeforeRelease(
   return events.some(({ kind, occurredAt }) => kind === "refund" && occurredAt < availableAt);
 }
 
+function markVoid({ isRefundUnrecovered, ...commission }: Commission): Commission {
+  return { ...commission, status: "void", isHeld: false };
+}
+
 /**
  * Returns the void commission, or undefined when a payout has drawn on it, so that voiding would
  * leave a negative balance. `earnings` is the referrer's; a deleted referrer has none.
@@ -63,7 +67,7 @@ export function voidCommission(
     (commission.status === "available" &&
       earnings !== undefined &&
       computeBalances(earnings).availableAmount < commission.amount);
-  return isCommitted ? undefined : { ...commission, status: "void", isHeld: false };
+  return isCommitted ? undefined : markVoid(commission);
 }
 
 /** Returns, as `paid`, the available commissions that sent payouts cover in full, oldest first. */
@@ -81,6 +85,41 @@ export function settleCommissions({ commissions, payouts }: Earnings): Commissio
     paidCommissions.push({ ...commission, status: "paid" });
   }
   return paidCommissions;
+}
+
+function replaceById<Value extends { id: string }>(
+  records: readonly Value[],
+  replacements: readonly Value[] = [],
+): Value[] {
+  return [...new Map([...records, ...replacements].map((record) => [record.id, record])).values()];
+}
+
+/**
+ * Applies `changes`, voids the refunded commissions that the available balance then covers, and
+ * settles the others. A record that does not change keeps its identity.
+ */
+export function applyEarningsChanges(earnings: Earnings, changes: Partial<Earnings>): Earnings {
+  const payouts = replaceById(earnings.payouts, changes.payouts);
+  const changedCommissions = replaceById(earnings.commissions, changes.commissions);
+  let { availableAmount } = computeBalances({ commissions: changedCommissions, payouts });
+  const commissions = changedCommissions.map((commission) => {
+    if (!commission.isRefundUnrecovered || commission.amount > availableAmount) return commission;
+    availableAmount -= commission.amount;
+    return markVoid(commission);
+  });
+  return {
+    commissions: replaceById(commissions, settleCommissions({ commissions, payouts })),
+    payouts,
+  };
+}
+
+/** Returns whether rejecting the open payout would recover a refunded commission. */
+export function isOpenPayoutUnfunded(earnings: Earnings): boolean {
+  const { availableAmount, openAmount } = computeBalances(earnings);
+  return earnings.commissions.some(
+    ({ isRefundUnrecovered, amount }) =>
+      isRefundUnrecovered && amount <= availableAmount + openAmount,
+  );
 }
 
 export interface Release {

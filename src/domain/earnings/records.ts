@@ -30,6 +30,8 @@ export const commissionSchema = z.object({
   status: z.enum(["pending", "available", "paid", "void"]),
   /** A held commission stays pending until an administrator approves it. */
   isHeld: z.boolean(),
+  /** Refunded after a payout had drawn on it, and so void once the available balance covers it. */
+  isRefundUnrecovered: z.literal(true).optional(),
   createdAt: timestampSchema,
   availableAt: timestampSchema,
   /** The Philippine date of `availableAt`. */

@@ -77,6 +77,7 @@ export const earn = {
       unknown_code: "No one has that referral code.",
       own_code: "You can't use your own referral code.",
       already_referred: "Your account already has a referral code.",
+      previously_referred: "This email already used a referral code on an earlier account.",
       window_closed: "A code only works within 24 hours of signing up.",
       already_purchased: "A code only works before you buy Premium.",
     },

@@ -86,6 +86,7 @@ export const earn: Translation<"earn"> = {
       unknown_code: "Walang may-ari ng referral code na iyan.",
       own_code: "Hindi puwedeng gamitin ang sarili mong referral code.",
       already_referred: "May referral code na ang account mo.",
+      previously_referred: "Nakagamit na ng referral code ang email na ito sa dating account.",
       window_closed: "Gumagana lang ang code sa loob ng 24 oras mula pag-sign up.",
       already_purchased: "Gumagana lang ang code bago ka bumili ng Premium.",
     },
