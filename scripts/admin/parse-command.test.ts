@@ -32,6 +32,8 @@ describe("parseCommand", () => {
     ["payouts sent p1 --reason Late", "This command does not take --reason."],
     ["audit list --status sent", "This command does not take --status."],
     ["payouts list --status held", /--status: .*"requested"/],
+    ["payouts list --status requested --status processing", "--status can be given only once."],
+    ["payouts list --user ana@example.com", "--user: expected an ID as the lists print it"],
     ["payouts list --json", "Unknown option '--json'"],
   ])("refuses `%s`", (commandLine, expectedMessage) => {
     expect(() => parseCommand(commandLine.split(" "))).toThrow(expectedMessage);

@@ -62,12 +62,15 @@ function parseRequest<Request>(schema: z.ZodType<Request>, fields: object): Requ
   if (issue.code === "unrecognized_keys")
     throw new Error(`This command does not take ${getArgumentName(issue.keys[0])}.`);
   const name = getArgumentName(issue.path[0]);
+  if (issue.code === "invalid_format")
+    throw new Error(`${name}: expected an ID as the lists print it, but got "${issue.input}".`);
   throw new Error(issue.input === undefined ? `Missing ${name}.` : `${name}: ${issue.message}.`);
 }
 
 export function parseCommand(args: string[]): Command {
-  const { values, positionals } = parseArgs({
+  const { values, positionals, tokens } = parseArgs({
     args,
+    tokens: true,
     allowPositionals: true,
     options: {
       help: { type: "boolean", short: "h" },
@@ -77,7 +80,12 @@ export function parseCommand(args: string[]): Command {
       reason: { type: "string" },
     },
   });
-  if (values.help || args.length === 0) return { kind: "help" };
+  if (values.help || args.length === 0 || args[0] === "help") return { kind: "help" };
+  // `parseArgs` keeps only the last value, which would silently shorten a list.
+  const repeatedOption = tokens
+    .flatMap((token) => (token.kind === "option" ? token.name : []))
+    .find((option, index, options) => options.indexOf(option) < index);
+  if (repeatedOption) throw new Error(`--${repeatedOption} can be given only once.`);
 
   const name = positionals.slice(0, 2).join(" ");
   const collection = LIST_COMMANDS.get(name);
