@@ -6,7 +6,7 @@ import { PermissionDeniedError } from "@/services/remote-database";
 
 import { createMemoryDatabase } from "../simulation/support/memory-database";
 import { MemoryServer } from "../simulation/support/memory-server";
-import { buildVoid } from "../support/backup";
+import { buildReceipt, buildVoid } from "../support/backup";
 import { adminFirestore, createUser, seedRecords } from "../support/emulator-admin";
 import { connectClient } from "../support/emulator-client";
 import { buildObligation, buildPayment, buildReminder } from "../support/records";
@@ -169,6 +169,21 @@ describe.each([
     expect(await appendRow(buildMemberRow())).toBe("denied");
     await updateDebt({ payerIds: [memberRow.recordedBy], deleted: true });
     expect(await appendRow(buildMemberRow())).toBe("denied");
+  });
+
+  it("requires the row that a void or a payer's receipt refers to", async () => {
+    const { owner, member, debt, buildMemberRow, appendRow } = await setUpSharedDebt();
+    const [ownerRow, memberRow] = [buildPayment(debt), buildMemberRow()];
+    const voidRow = { ...buildVoid(ownerRow), id: `${ownerRow.id}_v` };
+    const attachReceipt = (row) =>
+      writeRecords(member, { receipts: [buildReceipt(row, [1], { uploadedBy: member.userId })] });
+    expect(await writeRecords(owner, { payments: [voidRow] })).toBe("denied");
+    expect(await writeRecords(owner, { payments: [ownerRow, voidRow] })).toBe("allowed");
+    expect(await attachReceipt(ownerRow)).toBe("denied");
+    expect(await attachReceipt(memberRow)).toBe("denied");
+    expect(await appendRow({ ...memberRow, origin: "import" })).toBe("denied");
+    expect(await appendRow(memberRow)).toBe("allowed");
+    expect(await attachReceipt(memberRow)).toBe("allowed");
   });
 
   it("delivers the documents after syncedAfter, and then only the changed ones", async () => {

@@ -6,7 +6,6 @@ import {
   type MutableRecord,
   type OutboxEntry,
   SERVER_FIELDS,
-  WRITABLE_COLLECTIONS,
   type WritableRecord,
 } from "@/data/store/tables";
 import { withTimeout } from "@/lib/async/with-timeout";
@@ -19,9 +18,8 @@ import {
 } from "@/services/remote-database";
 
 import { type UploadResult, stageUploadResults } from "./stage-upload-results";
+import { planUploadBatches } from "./upload-batches";
 
-/** Security rules may read 20 documents per transaction; each record needs about one. */
-const MAXIMUM_BATCH_SIZE = 15;
 const TRANSACTION_TIMEOUT_MS = 15_000;
 const REFUSAL_DENIAL_COUNT = 3;
 
@@ -122,12 +120,7 @@ export async function uploadOutbox(store: AccountStore, services: UploadServices
   const commitResults = (results: UploadResult[]): Promise<void> =>
     store.commitBatch((batch) => stageUploadResults(batch, results, store.services));
 
-  const unorderedEntries = [...database.getTable("outbox").values()];
-  const entries = WRITABLE_COLLECTIONS.flatMap((collection) =>
-    unorderedEntries.filter((entry) => entry.collection === collection),
-  );
-  for (let start = 0; start < entries.length; start += MAXIMUM_BATCH_SIZE) {
-    const batchEntries = entries.slice(start, start + MAXIMUM_BATCH_SIZE);
+  for (const batchEntries of planUploadBatches(database.getTable("outbox"))) {
     const { isDenied, results } = await attemptUpload(batchEntries, database.userId, services);
     if (!isDenied) await commitResults(results);
     else

@@ -1,4 +1,4 @@
-// The access conditions of firestore.rules for the synced collections, without its field checks.
+// The access conditions of firestore.rules for the synced collections, not its field and id checks.
 import { SERVER_FIELDS, isHistoryCollection } from "@/data/store/tables";
 
 /** The field that names the only user who may write a document. */
@@ -43,12 +43,17 @@ export function canGet(context: RuleContext, collection, document) {
 function canAppend({ userId, getDocument }: RuleContext, collection, row) {
   const obligation = getDocument("obligations", row.obligationId);
   if (obligation?.ownerId !== row.obligationOwnerId) return false;
-  if (obligation.ownerId === userId) return true;
-  if (obligation.deleted || !obligation.payerIds?.includes(userId)) return false;
-  if (collection === "receipts" || row.kind === "payment") return true;
-  if (row.kind !== "void") return obligation.type === "recurring";
-  const voidedRow = getDocument("payments", row.voidedPaymentId);
-  return voidedRow?.recordedBy === userId && voidedRow.obligationId === row.obligationId;
+  const isOwner = obligation.ownerId === userId;
+  const canManageRow = (rowId) => {
+    const source = getDocument("payments", rowId);
+    return source?.obligationId === row.obligationId && (isOwner || source.recordedBy === userId);
+  };
+  if (row.id.endsWith("_v") && !canManageRow(row.voidedPaymentId)) return false;
+  if (isOwner) return true;
+  if (obligation.deleted || !obligation.payerIds?.includes(userId) || row.origin) return false;
+  if (collection === "receipts") return canManageRow(row.paymentId);
+  if (row.kind === "void") return canManageRow(row.voidedPaymentId);
+  return row.kind === "payment" || obligation.type === "recurring";
 }
 
 export function canWrite(context: RuleContext, collection, previous, next) {
