@@ -1,5 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 
+import { Platform } from "react-native";
+
 import { FlashList, type FlashListProps } from "@shopify/flash-list";
 import { StyleSheet } from "react-native-unistyles";
 
@@ -53,6 +55,8 @@ export function ListScreen<Item>({
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         automaticallyAdjustKeyboardInsets
+        // Android ignores the prop above, so its keyboard would keep covering the last rows.
+        keyboardDismissMode={Platform.OS === "android" ? "on-drag" : "none"}
         refreshControl={refreshControl}
       />
     </ScreenFrame>
