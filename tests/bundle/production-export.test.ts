@@ -33,8 +33,10 @@ describe("the production entry", () => {
 
   it.each(["android", "ios"])("exports every route and nothing from dev/ for %s", (platform) => {
     const { sources } = JSON.parse(readOutput(`_expo/static/js/${platform}/*.map`));
-    expect(sources).toEqual(
-      expect.arrayContaining(globSync("src/app/**/*.tsx").map((path) => `/${path}`)),
+    expect(sources.filter((source) => /^\/src\/app\/.*\.tsx$/.test(source)).sort()).toEqual(
+      globSync("src/app/**/*.tsx")
+        .map((path) => `/${path}`)
+        .sort(),
     );
     expect(
       sources.filter((source) => /^\/(dev|tests|scripts|bench|functions)\//.test(source)),

@@ -1,8 +1,15 @@
+const LEGAL_ROUTES = [
+  { href: "/privacy", heading: "Privacy", text: "Siloy has no ads and" },
+  { href: "/terms", heading: "Terms", text: "Siloy is a record and" },
+];
+
 /** The routes of a signed-out user. Each shows a heading equal to `heading` and contains `text`. */
 export const SIGNED_OUT_ROUTES = [
+  { href: "/welcome", heading: "Kumusta! I'm Siloy.", text: "Get started" },
   { href: "/sign-in", heading: "Sign in", text: "Welcome to Siloy" },
   { href: "/sign-up", heading: "Create your account", text: "Referral code" },
   { href: "/reset-password", heading: "Reset password", text: "Send reset link" },
+  ...LEGAL_ROUTES,
 ];
 
 /** Returns the routes of the sample household's owner. `text` is what they show offline. */
@@ -49,6 +56,12 @@ export function listAccountRoutes(ownerId) {
     ["/change-password", "Change password", "Current password"],
     ["/resume-sync", "Sign in again", "Password"],
     ["/delete-account", "Delete account", "This can't be undone"],
-    ["/unknown-link", "Not found", "Go to Home"],
-  ].map(([href, heading, text]) => ({ href, heading, text }));
+    ["/people", "People", "Mang Boy"],
+    ["/person?payee=Ate%20Liza", "Ate Liza", "Office paluwagan"],
+    ["/help", "Help", "How do I record a payment?"],
+    ["/about", "About", "Siloy"],
+    ["/unknown-link", "Nothing here", "Go to Home"],
+  ]
+    .map(([href, heading, text]) => ({ href, heading, text }))
+    .concat(LEGAL_ROUTES);
 }
