@@ -50,6 +50,9 @@ test("acceptance 10: a referred user's purchase shows as 1 converted referral an
   const referredPage = await openDevice();
   await referredPage.goto(link);
   await expect(getField(referredPage, "Referral code")).toHaveValue(code);
+  await getButton(referredPage, "Back").click();
+  await getButton(referredPage, "Get started").click();
+  await expect(getField(referredPage, "Referral code")).toHaveValue(code);
   await submitSignUp(referredPage);
   await expect(getText(referredPage, `Referral code ${code} applied`)).toBeVisible();
   await openTab(referredPage, "Earn");
@@ -143,5 +146,8 @@ test("a referral code is retried after a network failure, and its refusal keeps 
   const dialog = page.getByRole("alertdialog", { name: "Code ZZZZZZZZ wasn't applied" });
   await expect(dialog).toContainText("No one has that referral code.");
   await getButton(dialog, "Close").click();
+  await expect(page.getByRole("tab", { name: "Home" })).toBeVisible();
+
+  await page.goto("/sign-up?code=ABCDEFGH");
   await expect(page.getByRole("tab", { name: "Home" })).toBeVisible();
 });

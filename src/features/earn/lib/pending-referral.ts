@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { createStore } from "zustand";
 
 import type { LocalValueDefinition } from "@/data/local-values";
 import type { ChangeSet } from "@/data/store/account-state";
@@ -11,6 +12,9 @@ export const PENDING_REFERRAL_CODE: LocalValueDefinition<string> = {
   schema: z.string(),
   defaultValue: "",
 };
+
+/** Keeps a link's code while the user visits other signed-out screens. Opening an account clears it. */
+export const linkedCodeStore = createStore<string>(() => "");
 
 export const referralCodeField = z
   .string()

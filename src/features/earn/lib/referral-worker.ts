@@ -9,7 +9,7 @@ import {
 } from "@/domain/earnings/callables";
 import { i18n } from "@/lib/i18n";
 
-import { PENDING_REFERRAL_CODE } from "./pending-referral";
+import { PENDING_REFERRAL_CODE, linkedCodeStore } from "./pending-referral";
 
 async function applyPendingCode({ store, services }: Account): Promise<void> {
   const code = readLocalValue(store.getState(), PENDING_REFERRAL_CODE);
@@ -32,6 +32,7 @@ async function applyPendingCode({ store, services }: Account): Promise<void> {
 
 /** Applies the referral code entered at sign-up, and retries until the server answers. */
 export function startReferralWorker(account: Account): AccountWorker {
+  linkedCodeStore.setState("");
   return startPendingRequestWorker(account, {
     description: "Applying the referral code",
     isPending: (state) => readLocalValue(state, PENDING_REFERRAL_CODE) !== "",
