@@ -19,6 +19,7 @@ export interface AdminConnection {
 const ERROR_MESSAGES: Record<string, string> = {
   invalid_credentials: "The administrator's email and password do not match.",
   offline: "The server is unreachable. Repeating the command is safe.",
+  internal: "The server failed; its log has the cause. Repeating the command is safe.",
   forbidden: "This account does not have the admin claim. See docs/back-office.md.",
   not_found: "No record has that ID.",
   status_final: "The record's status is final and cannot change.",
