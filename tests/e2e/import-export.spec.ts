@@ -15,7 +15,7 @@ import { waitUntilSynced } from "./support/settings";
 
 const HOME_MADE_SHEET = `Mga utang;;
 Pangalan;Pila;Takdang petsa
-Kuryente;₱3,105.80;03/02/2027
+Kuryente;₱3,105.80;03/02
 Utang kay Niña;P10,000;
 Ticket;USD 90;
 TOTAL;13,105.80;`;
@@ -24,9 +24,12 @@ async function previewHomeMadeSheet(page) {
   await chooseCsvFile(page, HOME_MADE_SHEET);
   await getButton(page, /^Pila/).click();
   await page.getByRole("radio", { name: "Amount" }).click();
-  await expect(getText(page, "Which date is 03/02/2027?")).toBeVisible();
+  await expect(getText(page, "Which date is 03/02?")).toBeVisible();
   await expect(getButton(page, /^Import \d/)).toBeHidden();
   await page.getByRole("radio", { name: "Feb 3, 2027 (day first)" }).click();
+  await page.getByRole("radio", { name: "Already past" }).click();
+  await expect(getByTestId(page, "import-addition").first()).toContainText("Feb 3, 2026");
+  await page.getByRole("radio", { name: "Closest to today" }).click();
 }
 
 test("imports a home-made sheet once, although two devices import it", async ({

@@ -12,6 +12,13 @@ import { TEST_USER_ID, openTestStore } from "../../../tests/support/test-store";
 import { importObligations } from "./import-obligations";
 
 const TWIN_ROWS = "Name,Amount,Due date\nLoad,50,2027-02-01\nLoad,50,2027-02-01\nAte,100,";
+const STACKED_TABLES = `Name,Amount,Monthly,Terms,Months paid,Paid,Balance,Due,Status
+A,18000,1850,12,4,,14800,every 8th,
+B,5000,1000,,,500,,15-Jan,
+C,,300,,,,,katapusan,Cancelled
+Card,Amount,Minimum,Statement date,Due,Type
+D,9000,500,Dec 20,Jan 14,
+E,500,,,15/30,Recurring`;
 
 const importCsv = async (store, content, options) =>
   (await importObligations(store, parseCsv(content, options).rows)).addedCount;
@@ -82,12 +89,13 @@ describe("importObligations", () => {
     expect([await importCsv(store, TWIN_ROWS), await importCsv(store, TWIN_ROWS)]).toEqual([1, 0]);
   });
 
-  it("recognises a row that was typed into the app, and a day of the month a month later", async () => {
+  it("recognises a row that was typed into the app, and dates without a month or year a year later", async () => {
     const { store } = await openTestStore();
     await store.commitChanges({ obligations: [buildObligation(TEST_USER_ID)] });
-    const text = "Name,Amount,Due\nUtang kay Ate,10000,\nRent,5000,every 15th";
-    expect(await importCsv(store, text)).toBe(1);
-    expect(await importCsv(store, text, { today: "2027-02-20" })).toBe(0);
+    const text =
+      "Name,Amount,Due\nUtang kay Ate,10000,\nRent,5000,every 15th\nTuition,900,15-Jan\nDate,Name,Amount\n2027-01-20,Bigas,350";
+    expect(await importCsv(store, text)).toBe(3);
+    expect(await importCsv(store, text, { today: "2028-02-20" })).toBe(0);
   });
 
   it("derives the same ids on the user's devices, and others for another user", async () => {
@@ -133,7 +141,7 @@ describe("importObligations", () => {
   it("either refuses a mutated file or stores exactly what the preview showed", async () => {
     const samples = ["clean.csv", "home-made.csv", "owed.csv", "wallos.csv"]
       .map(readSample)
-      .concat([await exportAccount(await openSeededStore())])
+      .concat([await exportAccount(await openSeededStore()), STACKED_TABLES])
       .map((bytes) =>
         Buffer.from(bytes)
           .toString()

@@ -5,16 +5,16 @@ import { toKeyword } from "./vocabulary";
  * several fields list goes to the first of them that has no better column.
  */
 const FIELD_HEADERS = {
-  name: "Name, pangalan, debt name, bill name, account name, loan name, title, item, bill, bills, bayarin, subscription, particulars, account, description, debt, loan, expense, ano",
+  name: "Name, pangalan, debt name, bill name, account name, loan name, title, item, bill, bills, bayarin, subscription, particulars, account, description, debt, debts, loan, loans, expense, expenses, gastos, gastusin, mga bayarin, monthly bills, credit card, card, ano",
   amount:
-    "Starting amount, amount, halaga, magkano, amount due, amount owed, total amount, original amount, loan amount, halaga ng utang, price, presyo, cost, amt, total, kabuuan, babayaran, utang, debt, loan, bill, bayarin, principal",
+    "Starting amount, amount, halaga, magkano, total amount due, amount due, amount owed, amount to pay, total due, total amount, original amount, loan amount, halaga ng utang, price, presyo, cost, amt, total, kabuuan, babayaran, utang, pautang, hiniram, debt, loan, bill, bayarin, principal",
   remaining:
-    "Remaining, remaining amount, remaining balance, balance, balanse, outstanding, outstanding balance, current balance, natitira, natitirang utang, kulang",
-  paid: "Total paid, amount paid, paid, paid amount, nabayaran, naibayad, bayad na, bayad",
+    "Remaining, remaining amount, remaining balance, balance, balanse, outstanding, outstanding balance, current balance, natitira, natitirang utang, natira, kulang, bal",
+  paid: "Total paid, amount paid, paid, paid amount, nabayaran, naibayad, binayad, partial payment, partial, bayad na, bayad, paid/unpaid, date paid, paid on",
   dueDate:
-    "Next due date, due date, takdang petsa, next due, next payment, next payment date, due, due on, date due, deadline, payment due, petsa ng bayad, bayaran sa, kailan, date, petsa",
+    "Next due date, due date, takdang petsa, next due, next payment, next payment date, due, due on, date due, deadline, payment due, payment due date, petsa ng bayad, bayaran sa, kailan, date, petsa",
   payee:
-    "Person or company, payee, person name, person, lender, creditor, biller, borrower, owed to, kanino, kay, sino, inutangan, pinagkakautangan",
+    "Person or company, payee, person name, person, lender, creditor, biller, borrower, owed to, kanino, kay, sino, inutangan, pinagkakautangan, utang kay, debtor, nangutang, umutang",
   category: "Category, kategorya",
   type: "Type, uri, klase",
   frequency: "Frequency, payment cycle, billing cycle, cycle, repeat, repeats, how often, dalas",
@@ -26,18 +26,21 @@ const FIELD_HEADERS = {
   dueDay: "Due day, day of month, takdang araw, araw ng bayad",
   endDate: "End date, cancellation date, maturity, maturity date, hanggang",
   installmentCount:
-    "Installments, instalments, instalment count, installment count, number of payments, months to pay, bilang ng hulog",
+    "Installments, instalments, instalment count, installment count, number of payments, months to pay, no. of months, months, terms, term, bilang ng hulog",
   priorInstallmentCount:
-    "Installments paid earlier, instalments paid, installments paid, nabayarang hulog",
+    "Installments paid earlier, instalments paid, installments paid, months paid, nabayarang hulog",
   interestRate:
     "Monthly rate (%), monthly interest rate, interest rate per month, porsyento kada buwan",
+  scheduledPayment:
+    "Agreed monthly payment, monthly payment, monthly amortization, amortization, monthly amount, monthly installment, monthly hulog, buwanang hulog, hulog kada buwan, per month, monthly, buwanan",
+  minimumDue:
+    "Card minimum due, minimum due, minimum amount due, minimum payment, minimum, min due",
+  borrowedOn: "Date borrowed, petsa ng utang, kailan inutang, kailan hiniram",
   interestBasis: "Interest basis",
-  scheduledPayment: "Agreed monthly payment",
   principal: "Cash received or price",
   firstDueDate: "First due date",
-  statementDate: "Card statement date",
+  statementDate: "Card statement date, statement date",
   statementDueDate: "Card statement due date",
-  minimumDue: "Card minimum due",
   termChanges: "Term changes",
   template: "Template",
   sourceId: "Siloy ID, debt id",
@@ -51,6 +54,8 @@ export type ColumnMapping = readonly (ImportField | undefined)[];
 const IMPORT_FIELDS = Object.keys(FIELD_HEADERS) as ImportField[];
 /** The fields that a user can assign. The others occur only in exports. */
 export const ASSIGNABLE_FIELDS = IMPORT_FIELDS.slice(0, IMPORT_FIELDS.indexOf("interestBasis"));
+/** A row needs one of these. */
+export const AMOUNT_FIELDS = ["amount", "remaining", "scheduledPayment"] as const;
 /** Identifies the export of payments, whose rows would otherwise be read as debts. */
 export const PAYMENT_ID_HEADER = "Siloy payment ID";
 
@@ -58,8 +63,16 @@ const FIELD_KEYWORDS = IMPORT_FIELDS.map(
   (field) => [field, FIELD_HEADERS[field].split(",").map(toKeyword)] as const,
 );
 const HISTORY_KEYWORD = toKeyword(FIELD_HEADERS.history);
-/** Headers that label the names when another column has the amounts. */
-const FALLBACK_NAME_KEYWORDS = ["utang", "mgautang"];
+/** Matches the keyword of an unlisted header, for a field that no listed header supplies. */
+const FALLBACK_PATTERNS: [ImportField, RegExp][] = [
+  ["remaining", /^(?!.*(?:prev|start|begin|open|avail|cash|bank)).*(?:balan[cs]e|natitira)/],
+  [
+    "amount",
+    /^(?!.*(?:paid|bayad|min|interest|tubo|penalty|overdue|next)).*(?:amount|halaga|magkano)/,
+  ],
+  ["dueDate", /^(?!.*(?:amount|total|min|over|past|days|utang|hiram)).*(?:due(?!s)|kailan|takda)/],
+  ["name", /^(?:mga)?(?:pa)?utang$|^nameof|name$|^pangalan/],
+];
 
 export function getFieldHeader(field: ImportField): string {
   return FIELD_HEADERS[field].split(",", 1)[0]!;
@@ -71,15 +84,18 @@ export function detectMapping(headers: readonly string[]): ColumnMapping {
   const mapping = keywords.map((keyword): ImportField | undefined =>
     keyword === HISTORY_KEYWORD ? "history" : undefined,
   );
-  for (const [field, candidates] of [
-    ...FIELD_KEYWORDS,
-    ["name", FALLBACK_NAME_KEYWORDS] as const,
-  ]) {
+  for (const [field, candidates] of FIELD_KEYWORDS) {
     if (mapping.includes(field)) continue;
     const columnIndex = candidates
       .map((candidate) => keywords.indexOf(candidate))
       .find((index) => index >= 0 && !mapping[index]);
     if (columnIndex !== undefined) mapping[columnIndex] = field;
+  }
+  for (const [field, pattern] of FALLBACK_PATTERNS) {
+    const columnIndex = keywords.findIndex(
+      (keyword, index) => !mapping[index] && pattern.test(keyword),
+    );
+    if (columnIndex >= 0 && !mapping.includes(field)) mapping[columnIndex] = field;
   }
   return mapping;
 }
@@ -87,7 +103,7 @@ export function detectMapping(headers: readonly string[]): ColumnMapping {
 export function hasRequiredColumns(mapping: ColumnMapping): boolean {
   return (
     (mapping.includes("name") || mapping.includes("payee")) &&
-    (mapping.includes("amount") || mapping.includes("remaining"))
+    AMOUNT_FIELDS.some((field) => mapping.includes(field))
   );
 }
 

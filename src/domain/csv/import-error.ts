@@ -15,8 +15,7 @@ type FileErrorCode =
   | "payments_file"
   | "missing_columns";
 
-export type DateErrorCode =
-  "invalid_date" | "ambiguous_date" | "missing_year" | "date_out_of_range";
+export type DateErrorCode = "invalid_date" | "ambiguous_date" | "date_out_of_range";
 
 type RowErrorCode =
   | `amount_${Exclude<AmountErrorCode, "empty">}`
@@ -33,6 +32,11 @@ type RowErrorCode =
   | "text_too_long"
   | "extra_cells"
   | "possible_total"
+  | "not_a_debt"
+  | "too_many_installments"
+  | "frequency_mismatch"
+  | "balance_exceeds_amount"
+  | "ambiguous_payment"
   | "already_paid";
 
 /** The reason why a file or one of its rows is not imported. */

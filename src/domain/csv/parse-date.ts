@@ -1,4 +1,10 @@
-import { type CalendarDate, addDays, getDateInMonth, getDayOfMonth } from "@/domain/calendar-date";
+import {
+  type CalendarDate,
+  addDays,
+  countDaysBetween,
+  getDateInMonth,
+  getDayOfMonth,
+} from "@/domain/calendar-date";
 import { toPhilippineDateTime } from "@/domain/earnings/program";
 import { LIMITS } from "@/domain/limits";
 import { normalizeText } from "@/domain/search-text";
@@ -7,7 +13,20 @@ import type { DateErrorCode } from "./import-error";
 
 export const DATE_ORDERS = ["month-first", "day-first"] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
-type DateResult = { ok: true; date: CalendarDate } | { ok: false; code: DateErrorCode };
+export const YEAR_RULES = ["nearest", "next", "previous"] as const;
+/** Which occurrence, relative to today, a date without a year means. */
+export type YearRule = (typeof YEAR_RULES)[number];
+
+export interface DateFormat {
+  today: CalendarDate;
+  /** Applies only where both orders are valid. */
+  dateOrder?: DateOrder;
+  /** Defaults to `nearest`. */
+  yearRule?: YearRule;
+}
+
+type DateResult =
+  { ok: true; date: CalendarDate; isYearInferred?: true } | { ok: false; code: DateErrorCode };
 
 const MAXIMUM_DATE_LENGTH = 60;
 /** Day 0 of the serial numbers that a spreadsheet writes for an unformatted date. */
@@ -23,8 +42,9 @@ const TIME_PATTERN =
   /(?:t|,? (?:at )?)\d{1,2}:\d\d(?::\d\d(?:\.\d+)?)? ?(?:[ap]\.?m\.?)? ?(?:z|utc|gmt)?(?:[+-]\d\d(?::?\d\d)?)?$/;
 const FILLER_PATTERN =
   /\b(?:(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:day)?|lunes|martes|miyerkules|huwebes|biyernes|sabado|linggo|ika|ng|of|the)\b|(\d)(?:st|nd|rd|th)\b/g;
-const DAY_OF_MONTH_PATTERN =
-  /^(?:(?:every|tuwing|kada) )?(?:the |ika[- ]?|a-)?(?:(\d{1,2})(?:st|nd|rd|th)?|end|katapusan)(?: (?:of|ng))?(?: (?:the|each|every|bawat|kada))?(?: (?:month|buwan))?$/;
+const NUMERIC_MONTH_DAY_PATTERN = /^\d\d?[-/.]\d\d?$/;
+/** Two days of one month, such as `Jan 15-20`, whose second would be read as a year. */
+const DAY_RANGE_PATTERN = /&|[a-z]\.? \d\d? ?[-–/] ?\d\d?$|^\d\d? ?[-–/] ?\d\d? [a-z]/i;
 const INVALID_DATE: DateResult = { ok: false, code: "invalid_date" };
 
 function buildDate(yearText: string, month: number, dayText: string): DateResult {
@@ -39,22 +59,36 @@ function buildDate(yearText: string, month: number, dayText: string): DateResult
 }
 
 /** Returns the month, from 1, that `token` names or abbreviates; 0 if there is none. */
-function findMonth(token: string): number {
+export function findMonth(token: string): number {
   return token.length < 3 ? 0 : (MONTH_NAMES.findIndex((name) => name.startsWith(token)) % 12) + 1;
 }
 
-function parseTokens(tokens: string[], dateOrder: DateOrder | undefined): DateResult {
+function inferYear(month: number, dayText: string, { today, yearRule }: DateFormat): DateResult {
+  const measureDistance = (date: CalendarDate): number => Math.abs(countDaysBetween(today, date));
+  const [date] = [1, 0, -1]
+    .flatMap((offset) => {
+      const result = buildDate(String(parseInt(today, 10) + offset), month, dayText);
+      return result.ok ? result.date : [];
+    })
+    .filter((candidate) => yearRule !== "next" || candidate >= today)
+    .filter((candidate) => yearRule !== "previous" || candidate <= today)
+    .sort((left, right) => measureDistance(left) - measureDistance(right));
+  return date ? { ok: true, date, isYearInferred: true } : INVALID_DATE;
+}
+
+function parseTokens(tokens: string[], format: DateFormat): DateResult {
+  const { dateOrder } = format;
   const monthToken = tokens.find(findMonth);
   const numbers = tokens.filter((token) => /^\d+$/.test(token));
   if (numbers.length + (monthToken ? 1 : 0) !== tokens.length) return INVALID_DATE;
-  if (tokens.length === 2 && numbers.every((number) => number.length <= 2))
-    return { ok: false, code: "missing_year" };
-  if (tokens.length !== 3) return INVALID_DATE;
+  if (tokens.length < 2 || tokens.length > 3) return INVALID_DATE;
 
+  const resolveDate = (yearText: string, month: number, dayText: string): DateResult =>
+    yearText ? buildDate(yearText, month, dayText) : inferYear(month, dayText, format);
   const [first = "", second = "", third = ""] = numbers;
   if (monthToken) {
     const month = findMonth(monthToken);
-    return first.length === 4 ? buildDate(first, month, second) : buildDate(second, month, first);
+    return first.length === 4 ? buildDate(first, month, second) : resolveDate(second, month, first);
   }
   if (first.length === 4) return buildDate(first, Number(second), third);
 
@@ -63,43 +97,44 @@ function parseTokens(tokens: string[], dateOrder: DateOrder | undefined): DateRe
     Number(first) <= 12 && Number(second) <= 12 && Number(first) !== Number(second);
   const result =
     (isAmbiguous ? dateOrder : requiredOrder) === "day-first"
-      ? buildDate(third, Number(second), first)
-      : buildDate(third, Number(first), second);
+      ? resolveDate(third, Number(second), first)
+      : resolveDate(third, Number(first), second);
   return result.ok && isAmbiguous && !dateOrder ? { ok: false, code: "ambiguous_date" } : result;
 }
 
-/** Parses a date in English or Filipino. `dateOrder` applies only where both orders are valid. */
-export function parseDate(text: string, dateOrder?: DateOrder): DateResult {
+/** Parses a date in English or Filipino. */
+export function parseDate(text: string, format: DateFormat): DateResult {
   if (text.length > MAXIMUM_DATE_LENGTH) return INVALID_DATE;
   const isoMatch = ISO_DATE_PATTERN.exec(text);
   if (isoMatch) return buildDate(isoMatch[1]!, Number(isoMatch[2]), isoMatch[3]!);
-  if (/^\d{5}([.,]\d+)?$/.test(text)) return parseDate(addDays(SERIAL_EPOCH, parseInt(text, 10)));
-  if (UTC_INSTANT_PATTERN.test(text) && parseDate(text.slice(0, 10)).ok)
-    return parseDate(toPhilippineDateTime(Date.parse(text)));
+  if (/^\d{5}([.,]\d+)?$/.test(text))
+    return parseDate(addDays(SERIAL_EPOCH, parseInt(text, 10)), format);
+  if (UTC_INSTANT_PATTERN.test(text) && parseDate(text.slice(0, 10), format).ok)
+    return parseDate(toPhilippineDateTime(Date.parse(text)), format);
 
   const tokens = normalizeText(text)
     .replace(TIME_PATTERN, "")
     .replace(FILLER_PATTERN, "$1 ")
     .match(/[a-z]+|\d+/g);
-  return parseTokens(tokens ?? [], dateOrder);
+  if (!tokens || DAY_RANGE_PATTERN.test(text)) return INVALID_DATE;
+  if (tokens.length === 2 && !tokens.some(findMonth) && !NUMERIC_MONTH_DAY_PATTERN.test(text))
+    return INVALID_DATE;
+  return parseTokens(tokens, format);
 }
 
 /** Returns the order that the numeric dates among `texts` prove, unless they disagree. */
-export function inferDateOrder(texts: readonly string[]): DateOrder | undefined {
+export function inferDateOrder(
+  texts: readonly string[],
+  today: CalendarDate,
+): DateOrder | undefined {
   const provenOrders = new Set<DateOrder>();
   texts.forEach((text) => {
-    const match = /^\D*(\d\d?)\W+(\d\d?)\W+\d\d(?!:)/.exec(text.slice(0, MAXIMUM_DATE_LENGTH));
-    if (!match || !parseDate(text).ok) return;
-    if (Number(match[1]) > 12) provenOrders.add("day-first");
-    else if (Number(match[2]) > 12) provenOrders.add("month-first");
+    const match = /^\D*(\d\d?)\W+(\d\d?)\W+\d\d(?!:)|^(\d\d?)\W(\d\d?)$/.exec(
+      text.slice(0, MAXIMUM_DATE_LENGTH),
+    );
+    if (!match || !parseDate(text, { today }).ok) return;
+    if (Number(match[1] ?? match[3]) > 12) provenOrders.add("day-first");
+    else if (Number(match[2] ?? match[4]) > 12) provenOrders.add("month-first");
   });
   return provenOrders.size === 1 ? [...provenOrders][0] : undefined;
-}
-
-/** Parses `15`, `15th`, `every 15th` or `tuwing katapusan`; the last two say that it repeats. */
-export function parseDayOfMonth(text: string): { dueDay: number; isMonthly: boolean } | undefined {
-  const match = DAY_OF_MONTH_PATTERN.exec(text.toLowerCase());
-  const dueDay = Number(match?.[1] ?? 31);
-  if (!match || dueDay < 1 || dueDay > 31) return undefined;
-  return { dueDay, isMonthly: /every|each|tuwing|kada|bawat/.test(match[0]) };
 }

@@ -34,10 +34,9 @@ function hashText(text: string): string {
   return [high, low].map((half) => (half >>> 0).toString(16).padStart(8, "0")).join("");
 }
 
-function getContentKey(fields: ImportRow["fields"], isDueDateRelative = false): string {
+function getContentKey(fields: ImportRow["fields"], dateKey = fields.dueDate): string {
   const { name, payee = "", balanceType = "payable", type, startBalance } = fields;
-  const due = isDueDateRelative ? fields.dueDay : fields.dueDate;
-  return [toPayeeKey(name), toPayeeKey(payee), balanceType, type, startBalance, due].join(" ");
+  return [toPayeeKey(name), toPayeeKey(payee), balanceType, type, startBalance, dateKey].join(" ");
 }
 
 /**
@@ -61,12 +60,10 @@ function assignIds(
   });
 
   return rows.map((row) => {
-    const { sourceId, fields, isDueDateRelative } = row;
+    const { sourceId, fields, dateKey } = row;
     if (sourceId && originalRows.has(row)) return { id: sourceId, row };
     const hash = hashText(
-      sourceId
-        ? `${sourceId} ${toPayeeKey(fields.name)}`
-        : getContentKey(fields, isDueDateRelative),
+      sourceId ? `${sourceId} ${toPayeeKey(fields.name)}` : getContentKey(fields, dateKey),
     );
     const occurrence = occurrenceCounts.get(hash) ?? 0;
     occurrenceCounts.set(hash, occurrence + 1);

@@ -5,6 +5,7 @@ import { parseAmount } from "@/domain/parse-amount";
 
 import { PAYMENT_ID_HEADER, detectMapping, hasRequiredColumns } from "./columns";
 import { ImportError } from "./import-error";
+import { type SheetRow, type Table, splitTables } from "./split-tables";
 import { toKeyword } from "./vocabulary";
 import { unescapeCell } from "./write-csv";
 
@@ -16,18 +17,23 @@ const HEADER_SEARCH_ROW_COUNT = 30;
 const MAXIMUM_COLUMN_COUNT = 200;
 /** Leaves room for titles and totals. `planImport` applies the exact limit. */
 const MAXIMUM_ROW_COUNT = LIMITS.obligationCount + 500;
+const WALLOS_HEADERS = ["Next Payment", "Paid By"];
+/** Wallos stores text as PHP's `htmlspecialchars` returns it, and exports it unchanged. */
+const HTML_ENTITIES: Record<string, string> = {
+  "&amp;": "&",
+  "&quot;": '"',
+  "&#039;": "'",
+  "&lt;": "<",
+  "&gt;": ">",
+};
 
-export interface SheetRow {
-  line: number;
-  cells: string[];
+interface RawRow extends SheetRow {
   hasUnbalancedQuote: boolean;
 }
 
-export interface Sheet {
-  /** One per column; all are empty when the file has no header row. */
-  headers: string[];
-  /** The non-empty rows below the header. */
-  rows: SheetRow[];
+/** The first table of a file, whose columns the user can assign, with those that follow it. */
+export interface Sheet extends Table {
+  otherTables: Table[];
 }
 
 function decodeText(bytes: Uint8Array): string {
@@ -39,10 +45,10 @@ function decodeText(bytes: Uint8Array): string {
 }
 
 /** Returns the first `rowLimit` non-empty rows. */
-function splitRows(text: string, delimiter: string, rowLimit: number): SheetRow[] {
+function splitRows(text: string, delimiter: string, rowLimit: number): RawRow[] {
   // Papa Parse recognises an opening quote only directly after the delimiter.
   const paddedQuotePattern = new RegExp(`("[^"]*")|([${delimiter}\n]) +(?=")`, "g");
-  const rows: SheetRow[] = [];
+  const rows: RawRow[] = [];
   let line = 1;
   Papa.parse<string[]>(text.replace(paddedQuotePattern, "$1$2"), {
     delimiter,
@@ -88,7 +94,7 @@ function detectLayout(text: string): { delimiter: string; headerIndex: number } 
   return bestLayout;
 }
 
-function assertReadable({ line, cells, hasUnbalancedQuote }: SheetRow): void {
+function assertReadable({ line, cells, hasUnbalancedQuote }: RawRow): void {
   // A stray quote merges the following lines into one cell, so no later row can be trusted.
   if (hasUnbalancedQuote)
     throw new ImportError({
@@ -100,16 +106,21 @@ function assertReadable({ line, cells, hasUnbalancedQuote }: SheetRow): void {
     throw new ImportError({ code: "too_many_columns", line, maximum: MAXIMUM_COLUMN_COUNT });
 }
 
-/** Returns whether `cells` continue the header with units, such as `$` below "Amount". */
-function isUnitsRow(cells: readonly string[], headerCells: readonly string[]): boolean {
-  const mapping = detectMapping(headerCells);
-  return cells.every(
-    (cell, index) =>
-      !cell || (!/\d/.test(cell) && mapping[index] !== "name" && mapping[index] !== "payee"),
-  );
+function assertRowCount(rowCount: number): void {
+  if (rowCount > MAXIMUM_ROW_COUNT)
+    throw new ImportError({ code: "too_many_rows", maximum: LIMITS.obligationCount });
 }
 
-/** Splits a CSV file into its header and rows. Throws `ImportError` when the file is unusable. */
+function decodeEntities(cell: string): string {
+  return cell.replace(/&[#\w]{2,4};/g, (entity) => HTML_ENTITIES[entity] ?? entity);
+}
+
+function buildHeaderlessTable(rows: SheetRow[]): Table {
+  const columnCount = Math.max(0, ...rows.map(({ cells }) => cells.findLastIndex(Boolean) + 1));
+  return { titles: [], headers: Array<string>(columnCount).fill(""), rows };
+}
+
+/** Splits a CSV file into its tables. Throws `ImportError` when the file is unusable. */
 export function readSheet(bytes: Uint8Array): Sheet {
   if (bytes.length > LIMITS.csvBytes) throw new ImportError({ code: "file_too_large" });
   const text = decodeText(bytes).replace(/\r\n?/g, "\n");
@@ -117,26 +128,22 @@ export function readSheet(bytes: Uint8Array): Sheet {
 
   const { delimiter, headerIndex } = detectLayout(text);
   const allRows = splitRows(text, delimiter, MAXIMUM_ROW_COUNT + 1);
-  if (allRows.length > MAXIMUM_ROW_COUNT)
-    throw new ImportError({ code: "too_many_rows", maximum: LIMITS.obligationCount });
+  assertRowCount(allRows.length);
   allRows.forEach(assertReadable);
 
-  const headerCells = allRows[headerIndex]?.cells.slice(0, MAXIMUM_COLUMN_COUNT);
-  if (headerCells?.map(toKeyword).includes(toKeyword(PAYMENT_ID_HEADER)))
+  const headerCells = allRows[headerIndex]?.cells.slice(0, MAXIMUM_COLUMN_COUNT) ?? [];
+  if (headerCells.map(toKeyword).includes(toKeyword(PAYMENT_ID_HEADER)))
     throw new ImportError({ code: "payments_file" });
-  const bodyRows = allRows.slice(headerIndex + 1);
-  const hasUnits = headerCells && bodyRows[0] && isUnitsRow(bodyRows[0].cells, headerCells);
-  const units = hasUnits ? bodyRows.shift()!.cells : [];
-  const rows = bodyRows.filter(
-    ({ cells }) =>
-      !cells.every((cell) => RULE_PATTERN.test(cell)) &&
-      !headerCells?.every((header, index) => header === cells[index]),
-  );
-  if (rows.length === 0) throw new ImportError({ code: "no_rows" });
+  const isWallosExport = WALLOS_HEADERS.every((header) => headerCells.includes(header));
+  const rows = allRows.flatMap(({ line, cells: paddedCells }) => {
+    const cells = paddedCells.slice(0, MAXIMUM_COLUMN_COUNT);
+    if (cells.every((cell) => RULE_PATTERN.test(cell))) return [];
+    return { line, cells: isWallosExport ? cells.map(decodeEntities) : cells };
+  });
 
-  const columnCount = Math.max(...rows.map(({ cells }) => cells.findLastIndex(Boolean))) + 1;
-  const headers = headerCells?.map((header, index) =>
-    units[index] ? `${header} (${units[index]})` : header,
-  );
-  return { headers: headers ?? Array<string>(columnCount).fill(""), rows };
+  const headerRow = rows.find(({ line }) => line === allRows[headerIndex]?.line);
+  const tables = headerRow ? splitTables(rows, headerRow) : [buildHeaderlessTable(rows)];
+  assertRowCount(tables.reduce((rowCount, table) => rowCount + table.rows.length, 0));
+  if (!tables[0]?.rows.length) throw new ImportError({ code: "no_rows" });
+  return { ...tables[0], otherTables: tables.slice(1) };
 }

@@ -1,32 +1,29 @@
 import type { CalendarDate } from "@/domain/calendar-date";
 import { LIMITS } from "@/domain/limits";
 import type { Centavos } from "@/domain/money";
-import { parseAmount } from "@/domain/parse-amount";
 
 import type { ColumnMapping, ImportField } from "./columns";
 import { ImportError, type ImportIssue } from "./import-error";
-import { type DateOrder, parseDate } from "./parse-date";
+import { findForeignCurrency, parseAmountCell } from "./parse-amount-cell";
+import { type DateFormat, type YearRule, parseDate } from "./parse-date";
 
 const PLACEHOLDER_PATTERN = /^(?:₱? *[-–—]+|n\/?a|none|null|nan|wala|tb[ad]|no due date)$/i;
 const PESO_PATTERN = /^(?:₱|p|php|(?:philippine )?p[ei]sos?)$/i;
-const PESO_SUFFIX_PATTERN = / ?p[ei]sos?$/i;
-const FOREIGN_CURRENCY_PATTERN =
-  /[a-z]{0,2}\$|(?!₱)\p{Sc}|(?<![a-z])(?:usd|eur|gbp|jpy|cny|krw|sgd|hkd|twd|myr|thb|idr|vnd|inr|aud|nzd|cad|chf|aed|sar|qar|kwd|bhd|omr|dollars?|dolyar|euros?|yen|riyals?|dirhams?)(?![a-z])/iu;
+const COUNT_PATTERN = /^\d+(?:[.,]00?)? ?(?:x|mos?\.?|months?|(?:na )?(?:buwan|hulog)|gives)?$/i;
 /** A replacement or control character, or UTF-8 that was once read as Windows-1252 or Mac Roman. */
 const GARBLED_TEXT_PATTERN =
   /[\uFFFD\u0001-\u0008\u000E-\u001F\u0080-\u009F]|[ÂÃ][\u00A0-\u00BF‘’‰“ƒ‚]|â[‚€]|ðŸ|ï»¿|√[±ë©]|‚Ç±|‚Ä/;
 
-export interface RowFormat {
+export interface RowFormat extends DateFormat {
   headers: readonly string[];
   mapping: ColumnMapping;
-  dateOrder: DateOrder | undefined;
 }
 
 /** Typed access to one row's cells. An empty cell is undefined; a bad one throws `ImportError`. */
 export class RowReader {
   constructor(
-    private readonly cells: readonly string[],
-    private readonly format: RowFormat,
+    readonly cells: readonly string[],
+    readonly format: RowFormat,
   ) {}
 
   hasColumn(field: ImportField): boolean {
@@ -70,18 +67,19 @@ export class RowReader {
     return cell ? (parseCell(cell) ?? this.rejectCell(field, code)) : undefined;
   }
 
+  /** Reads a count, which may have a unit: `12`, `12x`, `12 months`. */
   readInteger(field: ImportField, minimum: number, maximum: number): number | undefined {
     return this.readValue(field, (cell) => {
-      const value = /^\d+([.,]00?)?$/.test(cell) ? parseInt(cell, 10) : NaN;
+      const value = COUNT_PATTERN.test(cell) ? parseInt(cell, 10) : NaN;
       return value >= minimum && value <= maximum
         ? value
         : this.rejectCell(field, "invalid_integer", { minimum, maximum });
     });
   }
 
-  readDate(field: ImportField): CalendarDate | undefined {
+  readDate(field: ImportField, yearRule?: YearRule): CalendarDate | undefined {
     return this.readValue(field, (cell) => {
-      const result = parseDate(cell, this.format.dateOrder);
+      const result = parseDate(cell, yearRule ? { ...this.format, yearRule } : this.format);
       return result.ok ? result.date : this.rejectCell(field, result.code);
     });
   }
@@ -92,14 +90,19 @@ export class RowReader {
       if (GARBLED_TEXT_PATTERN.test(cell)) this.rejectCell(field, "garbled_text");
       const currency = this.findForeignCurrency(field);
       if (currency) this.rejectCell(field, "foreign_currency", { currency });
-      const result = parseAmount(cell.replace(PESO_SUFFIX_PATTERN, ""));
+      const result = parseAmountCell(cell);
       if (result.ok) return result.centavos;
-      if (result.code === "not_positive" && !/[1-9]/.test(cell)) return 0;
       return this.rejectCell(
         field,
         result.code === "empty" ? "missing_value" : `amount_${result.code}`,
       );
     });
+  }
+
+  /** Returns undefined, instead of throwing, for a cell that is not an amount. */
+  findAmount(field: ImportField): Centavos | undefined {
+    const result = parseAmountCell(this.getCell(field));
+    return result.ok ? result.centavos : undefined;
   }
 
   private getRawCell(field: ImportField): string {
@@ -112,8 +115,6 @@ export class RowReader {
     const currency = this.getCell("currency");
     if (currency && !PESO_PATTERN.test(currency)) return currency.slice(0, LIMITS.nameLength);
     const header = this.format.headers[this.format.mapping.indexOf(field)];
-    return FOREIGN_CURRENCY_PATTERN.exec(
-      `${this.getRawCell(field)} ${header?.slice(0, LIMITS.nameLength)}`,
-    )?.[0];
+    return findForeignCurrency(this.getRawCell(field)) ?? findForeignCurrency(header ?? "");
   }
 }

@@ -90,11 +90,6 @@ export const BASIS_VOCABULARY = createVocabulary({ flat: "Flat", diminishing: "D
 export const STATUS_VOCABULARY = createVocabulary({
   active: "Active",
   overdue: "Overdue",
-  paid: "Paid, fully paid, paid off, settled, done, bayad, bayad na, nabayaran na, tapos, tapos na",
+  paid: "Paid, fully paid, paid off, settled, cleared, closed, complete, completed, done, bayad, bayad na, nabayaran na, tapos, tapos na",
   archived: "Archived, disabled, inactive, cancelled, canceled",
-});
-
-export const BOOLEAN_VOCABULARY = createVocabulary({
-  yes: "Yes, y, true, oo, paid, bayad, bayad na",
-  no: "No, n, false, not yet, unpaid, hindi, hindi pa, wala pa",
 });

@@ -29,6 +29,7 @@ export const importExport = {
     needsAnswer: "One question first",
     payable: "You owe {{amount}} on these",
     receivable: "{{amount}} is owed to you",
+    nextPayment: "{{amount}} due next",
     reminders: "Those with a due date get your usual reminder.",
     confirm: "Import {{rowCount}}",
     imported: "{{rowCount}} added",
@@ -42,10 +43,17 @@ export const importExport = {
     "month-first": "{{date}} (month first)",
     "day-first": "{{date}} (day first)",
   },
+  yearRule: {
+    question: "Dates like {{value}} have no year. When are they?",
+    nearest: "Closest to today",
+    next: "Still to come",
+    previous: "Already past",
+  },
   columns: {
     title: "Columns ({{usedCount}} of {{totalCount}} used)",
     unnamed: "Column {{number}}",
     question: "What's in this column?",
+    unused: "Not used: {{headers}}",
     ignored: "Not used",
   },
   fields: {
@@ -68,7 +76,8 @@ export const importExport = {
     priorInstallmentCount: "Installments paid",
     interestRate: "Interest a month (%)",
     interestBasis: "Interest basis",
-    scheduledPayment: "Agreed monthly payment",
+    scheduledPayment: "Monthly payment",
+    borrowedOn: "Date borrowed",
     principal: "Cash received or price",
     firstDueDate: "First due date",
     statementDate: "Statement date",
@@ -108,6 +117,14 @@ export const importExport = {
     extra_cells:
       "“{{value}}” has more cells than there are columns. Put quotation marks around anything with a comma.",
     possible_total: "“{{value}}” looks like a total. If it's a debt, give it another name.",
+    not_a_debt: "“{{value}}” looks like income or money left, not a debt or bill.",
+    balance_exceeds_amount:
+      "“{{value}}” is more than the amount. If the amount is a monthly payment, say so under Columns. Otherwise set one of the two to Not used.",
+    ambiguous_payment:
+      "“{{value}}” doesn't say how much is still to pay. Write the amount paid, or set this column to Not used.",
+    frequency_mismatch:
+      "“{{value}}” doesn't match how often the amount is paid. Change one of them.",
+    too_many_installments: "At “{{value}}” a month, it takes more than {{maximum}} payments.",
     already_paid: "“{{value}}” is already paid, so there's nothing to track.",
     amount_malformed: "“{{value}}” isn't an amount. Write it in numbers, like 1,500.50.",
     amount_not_positive: "“{{value}}” must be more than ₱0.",
@@ -115,7 +132,6 @@ export const importExport = {
     amount_too_large: "“{{value}}” is more than ₱999,999,999.99.",
     invalid_date: "“{{value}}” isn't a date. Write it like Jan 15, 2027.",
     ambiguous_date: "“{{value}}” could be month first or day first. Choose which one.",
-    missing_year: "“{{value}}” has no year. Write it like Jan 15, 2027.",
     date_out_of_range: "“{{value}}” isn't from 1990 to 2100.",
     total_too_large: "With “{{value}}”, the total is more than ₱999,999,999.99.",
     total_too_small: "With “{{value}}”, each payment is less than ₱0.01.",

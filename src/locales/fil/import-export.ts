@@ -32,6 +32,7 @@ export const importExport: Translation<"importExport"> = {
     needsAnswer: "Isang tanong muna",
     payable: "{{amount}} ang babayaran mo rito",
     receivable: "{{amount}} ang utang sa iyo",
+    nextPayment: "{{amount}} ang susunod",
     reminders: "Magkakaroon ng karaniwan mong paalala ang mga may due date.",
     confirm: "I-import ang {{rowCount}}",
     imported: "{{rowCount}} ang naidagdag",
@@ -45,10 +46,17 @@ export const importExport: Translation<"importExport"> = {
     "month-first": "{{date}} (buwan muna)",
     "day-first": "{{date}} (araw muna)",
   },
+  yearRule: {
+    question: "Walang taon ang mga petsa gaya ng {{value}}. Kailan ang mga ito?",
+    nearest: "Pinakamalapit ngayon",
+    next: "Parating pa lang",
+    previous: "Lumipas na",
+  },
   columns: {
     title: "Mga column ({{usedCount}} sa {{totalCount}} ang gamit)",
     unnamed: "Column {{number}}",
     question: "Ano ang laman nito?",
+    unused: "Hindi gagamitin: {{headers}}",
     ignored: "Hindi gagamitin",
   },
   fields: {
@@ -71,7 +79,8 @@ export const importExport: Translation<"importExport"> = {
     priorInstallmentCount: "Nabayarang hulog",
     interestRate: "Interes kada buwan (%)",
     interestBasis: "Batayan ng interes",
-    scheduledPayment: "Napagkasunduang hulog",
+    scheduledPayment: "Buwanang hulog",
+    borrowedOn: "Kailan inutang",
     principal: "Natanggap o presyo",
     firstDueDate: "Unang due date",
     statementDate: "Petsa ng statement",
@@ -114,6 +123,13 @@ export const importExport: Translation<"importExport"> = {
     extra_cells:
       "Mas marami ang cell ng “{{value}}” kaysa sa mga column. Lagyan ng quotation marks ang anumang may comma.",
     possible_total: "Mukhang kabuuan ang “{{value}}”. Kung utang ito, palitan ang pangalan.",
+    not_a_debt: "Mukhang kita o natirang pera ang “{{value}}”, hindi utang o bayarin.",
+    balance_exceeds_amount:
+      "Mas malaki ang “{{value}}” kaysa sa halaga. Kung buwanang hulog ang halaga, piliin iyon sa Mga column. Kung hindi, gawing Hindi gagamitin ang isa.",
+    ambiguous_payment:
+      "Hindi malinaw sa “{{value}}” kung magkano pa ang babayaran. Isulat ang halagang nabayaran, o gawing Hindi gagamitin ang column.",
+    frequency_mismatch: "Hindi tugma ang “{{value}}” sa dalas ng bayad. Palitan ang isa sa dalawa.",
+    too_many_installments: "Sa “{{value}}” kada buwan, lalampas sa {{maximum}} ang mga hulog.",
     already_paid: "Bayad na ang “{{value}}”, kaya wala nang babantayan.",
     amount_malformed: "Hindi halaga ang “{{value}}”. Isulat sa numero, gaya ng 1,500.50.",
     amount_not_positive: "Dapat higit sa ₱0 ang “{{value}}”.",
@@ -121,7 +137,6 @@ export const importExport: Translation<"importExport"> = {
     amount_too_large: "Lampas ₱999,999,999.99 ang “{{value}}”.",
     invalid_date: "Hindi petsa ang “{{value}}”. Isulat gaya ng Enero 15, 2027.",
     ambiguous_date: "Puwedeng buwan o araw ang una sa “{{value}}”. Piliin kung alin.",
-    missing_year: "Walang taon ang “{{value}}”. Isulat gaya ng Enero 15, 2027.",
     date_out_of_range: "Wala sa 1990 hanggang 2100 ang “{{value}}”.",
     total_too_large: "Sa “{{value}}”, lampas ₱999,999,999.99 ang kabuuan.",
     total_too_small: "Sa “{{value}}”, wala pang ₱0.01 ang bawat hulog.",

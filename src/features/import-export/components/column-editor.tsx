@@ -70,6 +70,9 @@ export function ColumnEditor({ sheet, mapping, onChange }: ColumnEditorProps): R
   };
 
   const counts = { usedCount: mapping.filter(Boolean).length, totalCount: columns.length };
+  const unusedHeaders = columns.flatMap(({ index, header, sample }) =>
+    header && sample && !mapping[index] ? header : [],
+  );
   return (
     <Column gap="none">
       <Disclosure
@@ -92,6 +95,11 @@ export function ColumnEditor({ sheet, mapping, onChange }: ColumnEditorProps): R
           );
         })}
       </Disclosure>
+      {unusedHeaders.length > 0 && (
+        <AppText variant="footnote" color="muted" numberOfLines={2}>
+          {t("columns.unused", { headers: unusedHeaders.join(", ") })}
+        </AppText>
+      )}
     </Column>
   );
 }

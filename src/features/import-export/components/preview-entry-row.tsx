@@ -45,13 +45,19 @@ export const PreviewEntryRow = memo(function PreviewEntryRow({
   const { fields, remainingAmount, nextDue } = entry.row;
   const direction = fields.balanceType === "receivable" && t("common:descriptions.receivable");
   const status = fields.archived && t("common:statuses.archived");
+  const nextPayment =
+    nextDue &&
+    nextDue.amount !== remainingAmount &&
+    t("preview.nextPayment", { amount: formatAmount(nextDue.amount) });
   return (
     <ListRow
       testID={entry.isDuplicate ? "import-duplicate" : "import-addition"}
       icon={entry.isDuplicate ? "checkmark" : getObligationIcon(fields)}
       tone={entry.isDuplicate ? "success" : "accent"}
       title={fields.name}
-      subtitle={[status, direction, describeType(fields), fields.payee].filter(Boolean).join(" · ")}
+      subtitle={[status, direction, describeType(fields), nextPayment, fields.payee]
+        .filter(Boolean)
+        .join(" · ")}
       value={formatAmount(remainingAmount)}
       detail={
         nextDue

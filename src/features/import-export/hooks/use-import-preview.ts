@@ -8,8 +8,9 @@ import { triggerHaptic } from "@/components/feedback/haptics";
 import { showSaveError, showToast } from "@/components/feedback/overlays";
 import { importObligations, previewImport } from "@/data/commands/import-obligations";
 import { useAccount, useToday } from "@/data/hooks/use-account";
-import { type ColumnMapping, detectMapping } from "@/domain/csv/columns";
-import type { DateOrder } from "@/domain/csv/parse-date";
+import type { ColumnMapping } from "@/domain/csv/columns";
+import { inferMapping } from "@/domain/csv/infer-mapping";
+import type { DateOrder, YearRule } from "@/domain/csv/parse-date";
 import { type ParsedSheet, parseSheet } from "@/domain/csv/parse-sheet";
 import type { ImportPlan } from "@/domain/csv/plan-import";
 import type { Sheet } from "@/domain/csv/read-sheet";
@@ -22,6 +23,8 @@ export interface ImportPreview extends ImportPlan, Omit<ParsedSheet, "rows"> {
   setMapping(mapping: ColumnMapping): void;
   dateOrder: DateOrder | undefined;
   setDateOrder(dateOrder: DateOrder): void;
+  yearRule: YearRule;
+  setYearRule(yearRule: YearRule): void;
   isImporting: boolean;
   confirmImport(): void;
 }
@@ -29,11 +32,12 @@ export interface ImportPreview extends ImportPlan, Omit<ParsedSheet, "rows"> {
 export function useImportPreview(sheet: Sheet): ImportPreview {
   const account = useAccount();
   const today = useToday();
-  const [mapping, setMapping] = useState(() => detectMapping(sheet.headers));
+  const [mapping, setMapping] = useState(() => inferMapping(sheet, today));
   const [dateOrder, setDateOrder] = useState<DateOrder>();
-  const { rows, errors, ambiguousDate } = useMemo(
-    () => parseSheet(sheet, { today, mapping, dateOrder }),
-    [sheet, today, mapping, dateOrder],
+  const [yearRule, setYearRule] = useState<YearRule>("nearest");
+  const { rows, ...findings } = useMemo(
+    () => parseSheet(sheet, { today, mapping, dateOrder, yearRule }),
+    [sheet, today, mapping, dateOrder, yearRule],
   );
   // A snapshot, so that the rows do not turn into duplicates while the screen closes.
   const plan = useMemo(() => previewImport(account.store, rows), [account, rows]);
@@ -51,12 +55,13 @@ export function useImportPreview(sheet: Sheet): ImportPreview {
 
   return {
     ...plan,
-    errors,
-    ambiguousDate,
+    ...findings,
     mapping,
     setMapping,
     dateOrder,
     setDateOrder,
+    yearRule,
+    setYearRule,
     isImporting: isPending,
     confirmImport: () => mutate(),
   };

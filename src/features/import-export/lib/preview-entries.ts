@@ -15,8 +15,13 @@ function prependHeading(group: PreviewGroup, entries: PreviewEntry[]): PreviewEn
   return [{ key: group, kind: "heading", group, rowCount: entries.length }, ...entries];
 }
 
-function toRowEntry(row: ImportRow, isDuplicate: boolean): PreviewEntry {
-  return { key: String(row.line), kind: "row", row, isDuplicate };
+function toRowEntry(row: ImportRow, index: number, isDuplicate: boolean): PreviewEntry {
+  return {
+    key: `${isDuplicate ? "duplicate" : "addition"}-${index}`,
+    kind: "row",
+    row,
+    isDuplicate,
+  };
 }
 
 /** Lists the bad rows first. Those that only await the date order are not shown as bad. */
@@ -26,16 +31,16 @@ export function listPreviewEntries(
 ): PreviewEntry[] {
   const errorEntries = errors
     .filter(({ line, code }) => line !== undefined && code !== "ambiguous_date")
-    .map((issue): PreviewEntry => ({ key: String(issue.line), kind: "error", issue }));
+    .map((issue, index): PreviewEntry => ({ key: `error-${index}`, kind: "error", issue }));
   return [
     ...prependHeading("errors", errorEntries),
     ...prependHeading(
       "additions",
-      additions.map(({ row }) => toRowEntry(row, false)),
+      additions.map(({ row }, index) => toRowEntry(row, index, false)),
     ),
     ...prependHeading(
       "duplicates",
-      duplicates.map((row) => toRowEntry(row, true)),
+      duplicates.map((row, index) => toRowEntry(row, index, true)),
     ),
   ];
 }

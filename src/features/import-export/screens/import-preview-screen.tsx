@@ -13,6 +13,7 @@ import { ColumnEditor } from "@/features/import-export/components/column-editor"
 import { DateOrderQuestion } from "@/features/import-export/components/date-order-question";
 import { ImportSummary } from "@/features/import-export/components/import-summary";
 import { PreviewEntryRow } from "@/features/import-export/components/preview-entry-row";
+import { YearRuleQuestion } from "@/features/import-export/components/year-rule-question";
 import { useImportPreview } from "@/features/import-export/hooks/use-import-preview";
 import { type PickedSheet, getPickedSheet } from "@/features/import-export/lib/pick-sheet";
 import { listPreviewEntries } from "@/features/import-export/lib/preview-entries";
@@ -44,8 +45,16 @@ function SheetPreview({ fileName, sheet }: PickedSheet): ReactElement {
           {!!ambiguousDate && (
             <DateOrderQuestion
               ambiguousDate={ambiguousDate}
+              yearRule={preview.yearRule}
               value={preview.dateOrder}
               onChange={preview.setDateOrder}
+            />
+          )}
+          {!!preview.yearlessDate && (
+            <YearRuleQuestion
+              yearlessDate={preview.yearlessDate}
+              value={preview.yearRule}
+              onChange={preview.setYearRule}
             />
           )}
           <ColumnEditor sheet={sheet} mapping={mapping} onChange={preview.setMapping} />
