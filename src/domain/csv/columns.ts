@@ -9,8 +9,8 @@ const FIELD_HEADERS = {
   amount:
     "Starting amount, amount, halaga, magkano, total amount due, amount due, amount owed, amount to pay, total due, total amount, original amount, loan amount, halaga ng utang, price, presyo, cost, amt, total, kabuuan, babayaran, utang, pautang, hiniram, debt, loan, bill, bayarin, principal",
   remaining:
-    "Remaining, remaining amount, remaining balance, balance, balanse, outstanding, outstanding balance, current balance, natitira, natitirang utang, natira, kulang, bal",
-  paid: "Total paid, amount paid, paid, paid amount, nabayaran, naibayad, binayad, partial payment, partial, bayad na, bayad, paid/unpaid, date paid, paid on",
+    "Remaining, remaining amount, remaining balance, balance, balanse, outstanding, outstanding balance, current balance, natitira, natitirang utang, natira, tira, kulang, bal",
+  paid: "Total paid, amount paid, paid, paid amount, nabayaran, naibayad, binayad, naihulog, partial payment, partial, bayad na, bayad, paid/unpaid, date paid, paid on, settled, done, hulog",
   dueDate:
     "Next due date, due date, takdang petsa, next due, next payment, next payment date, due, due on, date due, deadline, payment due, payment due date, petsa ng bayad, bayaran sa, kailan, date, petsa",
   payee:
@@ -71,6 +71,7 @@ const FALLBACK_PATTERNS: [ImportField, RegExp][] = [
     /^(?!.*(?:paid|bayad|min|interest|tubo|penalty|overdue|next)).*(?:amount|halaga|magkano)/,
   ],
   ["dueDate", /^(?!.*(?:amount|total|min|over|past|days|utang|hiram)).*(?:due(?!s)|kailan|takda)/],
+  ["status", /status$/],
   ["name", /^(?:mga)?(?:pa)?utang$|^nameof|name$|^pangalan/],
 ];
 

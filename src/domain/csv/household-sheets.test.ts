@@ -81,6 +81,11 @@ describe("household sheets", () => {
       ["Bill,Amount,Balance", "Rent,8000,7000", "Meralco,3000,4000", "Tuition,3500,500"],
       ["Rent 8000", "Meralco 3000", "Tuition 3500"],
     ],
+    [
+      "a section per month",
+      ["Month,Bill,Amount,Due", "January,Meralco,3000,15", "February,Meralco,3100,15"],
+      ["Meralco 3000", "3 repeated_bill"],
+    ],
     ["a column per month", ["Bill,Jan,Feb,Total", "Meralco,3000,3100,6100"], ["0 missing_columns"]],
   ])("reads %s", (_title, lines, expected) => {
     expect(summarizeSheet(lines)).toEqual(expected);
@@ -99,6 +104,7 @@ describe("household sheets", () => {
       "Lender,Loan Amount,Monthly Amortization,Terms,Months Paid,Due\nA,18000,1850,12 mos,4,every 8th",
       185_000,
     ],
+    ["Pangalan,Utang,Hulog,Due\nA,14800,1850,tuwing Biyernes", 185_000],
     ["Name,Monthly,Balance,Due\nA,1850,14800,8", 185_000],
     ["Card,Total Amount Due,Minimum Amount Due,Payment Due Date\nA,14800,850,Jan 8", 85_000],
   ])("separates the balance from the next payment in %j", (text, amount) => {

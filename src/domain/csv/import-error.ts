@@ -33,6 +33,7 @@ type RowErrorCode =
   | "extra_cells"
   | "possible_total"
   | "not_a_debt"
+  | "repeated_bill"
   | "too_many_installments"
   | "frequency_mismatch"
   | "balance_exceeds_amount"

@@ -3,9 +3,10 @@ import type { CalendarDate } from "@/domain/calendar-date";
 import { classifyRows } from "./classify-rows";
 import { type ColumnMapping, type ImportField, assignColumn, detectMapping } from "./columns";
 import { DATE_ORDERS, findMonth, parseDate } from "./parse-date";
+import { parseDuePhrase } from "./read-due";
 import { type RowFormat, RowReader } from "./row-reader";
 import type { Table } from "./split-tables";
-import { findAmountKind } from "./table-context";
+import { findAmountKind, getHeaderKeyword } from "./table-context";
 import { toKeyword } from "./vocabulary";
 
 const TOTAL_HEADER_PATTERN = /^(?:total(?:amount|due|utang)?|kabuuan)$/;
@@ -37,7 +38,7 @@ function hasRunningBalance(allRows: readonly RowReader[]): boolean {
 
 /** Returns whether the table is a log: a bare "Date" before the amounts, with no date after today. */
 function isDatedLog(rows: readonly RowReader[], format: RowFormat): boolean {
-  const { headers, mapping, today } = format;
+  const { mapping, today } = format;
   const dateIndex = mapping.indexOf("dueDate");
   const isPastDate = (cell: string): boolean =>
     DATE_ORDERS.some((dateOrder) => {
@@ -45,11 +46,27 @@ function isDatedLog(rows: readonly RowReader[], format: RowFormat): boolean {
       return result.ok && result.date <= today;
     });
   return (
-    ["date", "petsa"].includes(toKeyword(headers[dateIndex] ?? "")) &&
+    ["date", "petsa"].includes(getHeaderKeyword(format, "dueDate")) &&
     dateIndex < mapping.indexOf("amount") &&
     findAmountKind(format) !== "periodic" &&
     !SCHEDULE_FIELDS.some((field) => mapping.includes(field)) &&
     rows.every((row) => !row.getCell("dueDate") || isPastDate(row.getCell("dueDate")))
+  );
+}
+
+/** Returns whether a "Hulog" column has the payment per period, rather than the amount paid. */
+function isHulogPeriodic(rows: readonly RowReader[], format: RowFormat): boolean {
+  const isPeriodic = (row: RowReader): boolean => {
+    const payment = row.findAmount("paid");
+    if (!payment || row.findAmount("amount") === payment + (row.findAmount("remaining") ?? 0))
+      return false;
+    const due = parseDuePhrase(row.getCell("dueDate") || row.getCell("dueDay"), format.today);
+    return !!(due?.isRelative || row.getCell("frequency") || row.getCell("installmentCount"));
+  };
+  return (
+    getHeaderKeyword(format, "paid") === "hulog" &&
+    !format.mapping.includes("scheduledPayment") &&
+    rows.some(isPeriodic)
   );
 }
 
@@ -70,6 +87,10 @@ export function inferMapping({ headers, rows }: Table, today: CalendarDate): Col
     if (mapping[totalIndex] === "amount") replaceField("amount");
   } else if (totalIndex >= 0 && keywords.some((keyword) => SURCHARGE_HEADER_PATTERN.test(keyword)))
     mapping = assignColumn(mapping, totalIndex, "amount");
+  // "Monthly?" and "Terms" can also head a column of words.
+  for (const field of ["scheduledPayment", "installmentCount"] as const)
+    if (!readers.some((row) => /\d/.test(row.getCell(field)))) replaceField(field);
+  if (isHulogPeriodic(readers, format)) replaceField("paid", "scheduledPayment");
   if (mapping.includes("remaining") && hasRunningBalance(readers)) replaceField("remaining");
   if (isDatedLog(readers, format)) replaceField("dueDate", "borrowedOn");
   return mapping;

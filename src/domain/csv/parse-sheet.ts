@@ -117,6 +117,15 @@ function parseRow(
   return { line, fields, history, sourceId, dateKey, remainingAmount, nextDue };
 }
 
+/** A sheet with a section per month lists each bill again, and each copy would repeat for ever. */
+function assertDistinctBill({ fields, sourceId }: ImportRow, billKeys: Set<string>): void {
+  const { type, archived, name, payee, frequency, dueDay } = fields;
+  if (type !== "recurring" || archived || sourceId) return;
+  const key = [name, payee, frequency, dueDay].join("\n").toLowerCase();
+  if (billKeys.has(key)) throw new ImportError({ code: "repeated_bill", value: name });
+  billKeys.add(key);
+}
+
 /** Converts each row of `sheet`, other than a total, heading or note, into an obligation or an error. */
 export function parseSheet(
   sheet: Sheet,
@@ -153,6 +162,7 @@ export function parseSheet(
 
   const rows: ImportRow[] = [];
   const errors: ImportIssue[] = [];
+  const billKeys = new Set<string>();
   for (const table of tables) {
     const format = { ...dateFormat, headers: table.headers, mapping: table.mapping };
     const amountKind = findAmountKind(format);
@@ -165,7 +175,9 @@ export function parseSheet(
         if (role === "possible_total") row.rejectCell("name", role);
         if (role === "income") row.rejectCell("name", "not_a_debt");
         assertAligned(row);
-        rows.push(parseRow(row, line, role, amountKind));
+        const importRow = parseRow(row, line, role, amountKind);
+        assertDistinctBill(importRow, billKeys);
+        rows.push(importRow);
       } catch (error) {
         errors.push({ line, ...getImportIssue(error) });
       }

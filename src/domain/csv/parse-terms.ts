@@ -10,7 +10,7 @@ import { isMonthlyAmount } from "./parse-amount-cell";
 import { type ScheduleTerms, hasOriginalTerms, readBalance } from "./read-balance";
 import { type Due, buildAnchor, parseDuePhrase, readDue } from "./read-due";
 import type { RowReader } from "./row-reader";
-import type { AmountKind } from "./table-context";
+import { type AmountKind, getHeaderKeyword, hasDebtAmountHeader } from "./table-context";
 import {
   BASIS_VOCABULARY,
   FREQUENCY_VOCABULARY,
@@ -48,8 +48,10 @@ function isBill(
   amountKind: AmountKind | undefined,
 ): boolean {
   if (cycle === "once" || row.getCell("minimumDue")) return false;
-  if (hasMonthlyAmount(row)) return true;
-  if (amountKind === "total" || !row.getCell("amount")) return false;
+  if (row.findAmount("scheduledPayment") || hasMonthlyAmount(row)) return true;
+  if (!row.getCell("amount")) return false;
+  if (amountKind === "total")
+    return !!cycle && !row.getCell("remaining") && !hasDebtAmountHeader(row.format);
   if (cycle) return true;
   if (amountKind === "periodic") return due.isRelative === true;
   return due.frequency !== undefined && !row.getCell("remaining");
@@ -63,7 +65,9 @@ function hasPaymentPlan(row: RowReader): boolean {
 }
 
 function hasMonthlyAmount(row: RowReader): boolean {
-  return !!row.findAmount("scheduledPayment") || isMonthlyAmount(row.getCell("amount"));
+  return row.findAmount("scheduledPayment")
+    ? /month|buwan/.test(getHeaderKeyword(row.format, "scheduledPayment"))
+    : isMonthlyAmount(row.getCell("amount"));
 }
 
 /** Reads the type, which the other cells imply unless it is stated, and the terms that it uses. */
@@ -92,7 +96,7 @@ function readTypeTerms(row: RowReader, due: Due, amountKind?: AmountKind): Sched
     if (priorCount === installmentCount) row.rejectCell("name", "already_paid");
     return { type, frequency, installmentCount, priorInstallmentCount: priorCount };
   }
-  // Without a count or a payment amount, an instalment plan is just a balance.
+  // Without a count or a payment amount, an installment plan is just a balance.
   if (type !== "recurring" && type !== "monthly_interest")
     return { type: "one_time", statement: readStatement(row, due.dueDate) };
 

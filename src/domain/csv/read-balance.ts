@@ -14,7 +14,7 @@ type BalanceTerms = Pick<
   "startBalance" | "installmentCount" | "priorInstallmentCount"
 >;
 
-/** The fraction of an instalment that a lender's rounding may add to a balance. */
+/** The fraction of an installment that a lender's rounding may add to a balance. */
 const ROUNDING_TOLERANCE = 0.01;
 
 /** A row of Siloy's export has the original terms and their history; any other, today's state. */
@@ -49,7 +49,7 @@ function readPlanFromTotal(
   return { startBalance, priorInstallmentCount: paidCount };
 }
 
-/** The instalments include any interest, so their sum takes precedence over `amount`. */
+/** The installments include any interest, so their sum takes precedence over `amount`. */
 function readPlanFromPayment(
   row: RowReader,
   amount: Centavos,

@@ -20,7 +20,7 @@ const BORROWER_HEADER_PATTERN = /borrower|debtor|nangutang|umutang/;
 const DEBT_HEADER_PATTERN = /utang|debt|loan|principal|original|lender|creditor|borrow|hiniram/;
 const BILL_HEADER_PATTERN = /bill|bayarin|subscription|expense|gast[ou]s/;
 
-function getHeaderKeyword({ headers, mapping }: RowFormat, field: ImportField): string {
+export function getHeaderKeyword({ headers, mapping }: RowFormat, field: ImportField): string {
   return toKeyword(headers[mapping.indexOf(field)] ?? "");
 }
 
@@ -35,6 +35,10 @@ export function findTableSection(titles: readonly string[], format: RowFormat): 
     BORROWER_HEADER_PATTERN.test(nameHeader) ||
     `${nameHeader} ${getHeaderKeyword(format, "amount")}`.includes("pautang");
   return isReceivable ? "receivable" : (titles.map(findSection).find(Boolean) ?? "payable");
+}
+
+export function hasDebtAmountHeader(format: RowFormat): boolean {
+  return DEBT_HEADER_PATTERN.test(getHeaderKeyword(format, "amount"));
 }
 
 /** Returns the kind that the headers imply: "Loan amount" is a total, and "Bill" is periodic. */

@@ -76,7 +76,7 @@ export const importExport = {
     priorInstallmentCount: "Installments paid",
     interestRate: "Interest a month (%)",
     interestBasis: "Interest basis",
-    scheduledPayment: "Monthly payment",
+    scheduledPayment: "Regular payment",
     borrowedOn: "Date borrowed",
     principal: "Cash received or price",
     firstDueDate: "First due date",
@@ -119,12 +119,14 @@ export const importExport = {
     possible_total: "“{{value}}” looks like a total. If it's a debt, give it another name.",
     not_a_debt: "“{{value}}” looks like income or money left, not a debt or bill.",
     balance_exceeds_amount:
-      "“{{value}}” is more than the amount. If the amount is a monthly payment, say so under Columns. Otherwise set one of the two to Not used.",
+      "“{{value}}” is more than the amount. If the amount is a regular payment, say so under Columns. Otherwise set one of the two to Not used.",
     ambiguous_payment:
       "“{{value}}” doesn't say how much is still to pay. Write the amount paid, or set this column to Not used.",
     frequency_mismatch:
       "“{{value}}” doesn't match how often the amount is paid. Change one of them.",
-    too_many_installments: "At “{{value}}” a month, it takes more than {{maximum}} payments.",
+    too_many_installments: "At “{{value}}” each, it takes more than {{maximum}} payments.",
+    repeated_bill:
+      "“{{value}}” is already listed above, and it repeats by itself. If this is another bill, give it another name.",
     already_paid: "“{{value}}” is already paid, so there's nothing to track.",
     amount_malformed: "“{{value}}” isn't an amount. Write it in numbers, like 1,500.50.",
     amount_not_positive: "“{{value}}” must be more than ₱0.",

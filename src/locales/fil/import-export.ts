@@ -79,7 +79,7 @@ export const importExport: Translation<"importExport"> = {
     priorInstallmentCount: "Nabayarang hulog",
     interestRate: "Interes kada buwan (%)",
     interestBasis: "Batayan ng interes",
-    scheduledPayment: "Buwanang hulog",
+    scheduledPayment: "Regular na hulog",
     borrowedOn: "Kailan inutang",
     principal: "Natanggap o presyo",
     firstDueDate: "Unang due date",
@@ -125,11 +125,13 @@ export const importExport: Translation<"importExport"> = {
     possible_total: "Mukhang kabuuan ang “{{value}}”. Kung utang ito, palitan ang pangalan.",
     not_a_debt: "Mukhang kita o natirang pera ang “{{value}}”, hindi utang o bayarin.",
     balance_exceeds_amount:
-      "Mas malaki ang “{{value}}” kaysa sa halaga. Kung buwanang hulog ang halaga, piliin iyon sa Mga column. Kung hindi, gawing Hindi gagamitin ang isa.",
+      "Mas malaki ang “{{value}}” kaysa sa halaga. Kung regular na hulog ang halaga, piliin iyon sa Mga column. Kung hindi, gawing Hindi gagamitin ang isa.",
     ambiguous_payment:
       "Hindi malinaw sa “{{value}}” kung magkano pa ang babayaran. Isulat ang halagang nabayaran, o gawing Hindi gagamitin ang column.",
     frequency_mismatch: "Hindi tugma ang “{{value}}” sa dalas ng bayad. Palitan ang isa sa dalawa.",
-    too_many_installments: "Sa “{{value}}” kada buwan, lalampas sa {{maximum}} ang mga hulog.",
+    too_many_installments: "Sa “{{value}}” bawat hulog, lalampas sa {{maximum}} ang mga hulog.",
+    repeated_bill:
+      "Nakalista na sa itaas ang “{{value}}”, at kusa itong umuulit. Kung ibang bayarin ito, palitan ang pangalan.",
     already_paid: "Bayad na ang “{{value}}”, kaya wala nang babantayan.",
     amount_malformed: "Hindi halaga ang “{{value}}”. Isulat sa numero, gaya ng 1,500.50.",
     amount_not_positive: "Dapat higit sa ₱0 ang “{{value}}”.",
