@@ -19,6 +19,10 @@ export const pinRecordSchema = z.object({
 
 export type PinRecord = z.infer<typeof pinRecordSchema>;
 
+function getLockoutMs(failedTries: number): number {
+  return INITIAL_LOCKOUT_MS * 2 ** (failedTries - LOCKOUT_THRESHOLD);
+}
+
 /**
  * Counts a failure and, from the fifth on, starts a lockout. The doubling has no cap, so after about
  * 30 failures a lockout ends beyond any date to which a phone's clock can be set.
@@ -26,8 +30,13 @@ export type PinRecord = z.infer<typeof pinRecordSchema>;
 export function addFailure(record: PinRecord, currentTime: number): PinRecord {
   const failedTries = record.failedTries + 1;
   if (failedTries < LOCKOUT_THRESHOLD) return { ...record, failedTries };
-  const lockoutMs = INITIAL_LOCKOUT_MS * 2 ** (failedTries - LOCKOUT_THRESHOLD);
-  return { ...record, failedTries, lockedUntil: currentTime + lockoutMs };
+  return { ...record, failedTries, lockedUntil: currentTime + getLockoutMs(failedTries) };
+}
+
+/** Restarts a lockout that has more than its full duration left, because the clock was set back. */
+export function clampLockout(record: PinRecord, currentTime: number): PinRecord {
+  const lockedUntil = currentTime + getLockoutMs(record.failedTries);
+  return (record.lockedUntil ?? 0) > lockedUntil ? { ...record, lockedUntil } : record;
 }
 
 export function clearFailures(record: PinRecord): PinRecord {

@@ -1,4 +1,4 @@
-import { closeToast, showToast } from "@/components/feedback/overlays";
+import { closeDialog, closeSheet, closeToast, showToast } from "@/components/feedback/overlays";
 import type { Account, AccountWorker } from "@/data/session/account";
 import { i18n } from "@/lib/i18n";
 import { logError } from "@/lib/log-error";
@@ -23,7 +23,9 @@ export function startPinLockWorker(account: Account): AccountWorker {
   return {
     stop() {
       unsubscribe();
-      // A toast that the lock concealed would otherwise appear on the sign-in screen.
+      // An overlay that the lock concealed would otherwise appear on the sign-in screen.
+      closeDialog();
+      closeSheet();
       closeToast();
     },
   };

@@ -73,6 +73,19 @@ describe("PinLock", () => {
     expect((await launchApp()).state.getState().record.failedTries).toBe(0);
   });
 
+  it("neither ends nor extends a lockout when the clock is set back a year", async () => {
+    const runningLock = await launchApp();
+    await failAttempts(runningLock, 5);
+    currentTime -= 365 * 86_400_000;
+    runningLock.handleActivity("active");
+    const locks = [runningLock, await launchApp()];
+    const verifyAll = () => Promise.all(locks.map((lock) => lock.verifyPin(PIN)));
+    currentTime += 29_999;
+    expect(await verifyAll()).toEqual([false, false]);
+    currentTime += 1;
+    expect(await verifyAll()).toEqual([true, true]);
+  });
+
   it("counts attempts that were killed during the comparison", async () => {
     for (let index = 0; index < 5; index++) {
       const comparison = Promise.withResolvers();

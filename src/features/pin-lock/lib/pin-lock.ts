@@ -5,6 +5,7 @@ import {
   type ClockReading,
   type PinRecord,
   addFailure,
+  clampLockout,
   clearFailures,
   getRemainingLockoutMs,
   isBackgroundTimeoutReached,
@@ -46,7 +47,8 @@ export class PinLock {
   loadRecord(): Promise<void> {
     return this.enqueue(async () => {
       try {
-        const record = await this.storage.readRecord();
+        const storedRecord = await this.storage.readRecord();
+        const record = storedRecord && clampLockout(storedRecord, this.services.getCurrentTime());
         this.state.setState({ record, status: record ? "locked" : "unlocked" });
       } catch (error) {
         logError("Reading the PIN record", error);
@@ -124,6 +126,7 @@ export class PinLock {
     this.deactivatedAt = isAppActive ? undefined : start;
     this.state.setState(({ record, status }) => ({
       isAppActive,
+      record: record && clampLockout(record, reading.wallTime),
       status: record && isBackgroundTimeoutReached(start, reading) ? "locked" : status,
     }));
   }
