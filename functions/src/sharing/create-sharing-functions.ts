@@ -36,13 +36,18 @@ export function createSharingFunctions(dependencies: FunctionDependencies): obje
       async ({ data }) => {
         if (!data) return;
         const { before, after } = data;
+        const isRestore = after.get("restoredAt") === after.get("updatedAt");
         if (after.get("deleted") && !before.get("deleted"))
-          await endSharesOfObligation(dependencies, after.id, after.updateTime.toMillis());
+          await endSharesOfObligation(
+            dependencies,
+            after.id,
+            after.updateTime.toMillis(),
+            isRestore ? after.get("revisionId") : undefined,
+          );
         else if (after.get("name") !== before.get("name"))
           await copyObligationName(dependencies, after.id);
 
         const successorId: string | undefined = after.get("successorId");
-        const isRestore = after.get("restoredAt") === after.get("updatedAt");
         if (successorId && successorId !== before.get("successorId") && !isRestore)
           await copySharesToSuccessor(dependencies, after.id, successorId);
       },

@@ -65,11 +65,13 @@ export const leaveShare: CallableHandler<typeof leaveShareContract> = async (
 /**
  * Revokes the shares that existed at `deletionTime`, the commit time of the deletion in ms. The
  * obligation's present state is ignored, so a restore that precedes this call keeps no member.
+ * `restoreId` is the `revisionId` of the restore that deleted the obligation, if one did.
  */
 export async function endSharesOfObligation(
   { firestore, pushGateway }: FunctionDependencies,
   obligationId: string,
   deletionTime: number,
+  restoreId?: string,
 ): Promise<void> {
   const previousShares = await updateShareGroup(
     firestore,
@@ -77,7 +79,12 @@ export async function endSharesOfObligation(
     ({ shares, creationTimes }) =>
       shares.filter(({ id }) => creationTimes.get(id)! <= deletionTime).map(markRevoked),
   );
-  await notifyRemovedMembers(pushGateway, previousShares, "deleted");
+  await notifyRemovedMembers(
+    pushGateway,
+    previousShares,
+    restoreId ? "restored" : "deleted",
+    restoreId,
+  );
 }
 
 /**

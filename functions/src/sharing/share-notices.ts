@@ -8,11 +8,15 @@ export function formatShareNames([firstShare, ...otherShares]: readonly Share[])
   return firstShare!.obligationName + (otherShares.length > 0 ? ` +${otherShares.length}` : "");
 }
 
-/** Notifies the members among `previousShares`, which are shares as they were before they ended. */
+/**
+ * Notifies the members among `previousShares`, which are shares as they were before they ended.
+ * Calls with the same `eventId` send each member one notice in all.
+ */
 export async function notifyRemovedMembers(
   pushGateway: PushGateway,
   previousShares: readonly Share[],
-  reason: "revoked" | "deleted",
+  reason: "revoked" | "deleted" | "restored",
+  eventId?: string,
 ): Promise<void> {
   const memberships = previousShares.filter((share) => share.status === "accepted");
   await Promise.all(
@@ -20,7 +24,7 @@ export async function notifyRemovedMembers(
       groupBy(memberships, (share) => share.memberId!),
       ([memberId, shares]) =>
         notifyUser(pushGateway, memberId, {
-          id: `share-ended-${shares[0]!.id}`,
+          id: `share-ended-${eventId ?? shares[0]!.id}`,
           kind: "share_ended",
           name: formatShareNames(shares),
           actorName: shares[0]!.ownerName || undefined,

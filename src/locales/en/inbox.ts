@@ -16,6 +16,8 @@ export const inbox = {
   share_ended: {
     revoked: "This is no longer shared with you.",
     deleted: "This was deleted, so it's no longer shared with you.",
+    restored:
+      "The owner restored a backup. This, and anything else it removed, is no longer shared with you.",
     left: "{{actorName}} left, and no longer sees it.",
   },
   commission_approved: {

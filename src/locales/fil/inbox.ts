@@ -19,6 +19,8 @@ export const inbox: Translation<"inbox"> = {
     revoked: "Hindi na ito naka-share sa iyo.",
     deleted: "Nabura na ito, kaya hindi na naka-share sa iyo.",
     left: "Umalis na si {{actorName}} at hindi na niya ito nakikita.",
+    restored:
+      "Nag-restore ng backup ang may-ari. Hindi na naka-share sa iyo ito at ang iba pang naalis.",
   },
   commission_approved: {
     title: "Aprubado ang komisyon",

@@ -37,7 +37,8 @@ export function describeNotice(
     case "invite_accepted":
       return buildText(i18n.t(`inbox:${kind}`, { actorName }), details);
     case "share_ended": {
-      const cause = reason === "left" || reason === "deleted" ? reason : "revoked";
+      const cause =
+        reason === "left" || reason === "deleted" || reason === "restored" ? reason : "revoked";
       return buildText(name, i18n.t(`inbox:share_ended.${cause}`, { actorName }));
     }
     case "change_refused":
