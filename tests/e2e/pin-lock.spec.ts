@@ -209,7 +209,7 @@ test("Forgot PIN signs out, and the next sign-in clears the PIN and uploads unsy
   expect(await listRemoteRows("payments")).toMatchObject([{ amount: 150_000 }]);
   const [receipt] = await listRemoteRows("receipts");
   const chunk = await adminFirestore.doc(`receipts/${receipt.id}/chunks/0`).get();
-  expect(chunk.get("data")).toHaveLength(receipt.sizeBytes);
+  expect(Buffer.from(chunk.get("data"), "base64")).toHaveLength(receipt.sizeBytes);
   await page.goto("/");
   await expect(getByTestId(page, "total-owed")).toHaveText("₱8,500");
 });

@@ -45,6 +45,7 @@ export const PreviewEntryRow = memo(function PreviewEntryRow({
   const { fields, remainingAmount, nextDue } = entry.row;
   const direction = fields.balanceType === "receivable" && t("common:descriptions.receivable");
   const status = fields.archived && t("common:statuses.archived");
+  const payee = fields.payee !== fields.name && fields.payee;
   const nextPayment =
     nextDue &&
     nextDue.amount !== remainingAmount &&
@@ -55,7 +56,7 @@ export const PreviewEntryRow = memo(function PreviewEntryRow({
       icon={entry.isDuplicate ? "checkmark" : getObligationIcon(fields)}
       tone={entry.isDuplicate ? "success" : "accent"}
       title={fields.name}
-      subtitle={[status, direction, describeType(fields), nextPayment, fields.payee]
+      subtitle={[status, direction, describeType(fields), nextPayment, payee]
         .filter(Boolean)
         .join(" · ")}
       value={formatAmount(remainingAmount)}
