@@ -88,6 +88,10 @@ Object.assign(globalThis.expo.modules, {
 NativeModules.RNCDatePicker = NativeModules.RNCTimePicker = { open: openPickerDialog };
 NativeModules.RNCMaterialDatePicker = NativeModules.RNCMaterialTimePicker = {};
 
+// Unistyles' mock has a screen of zero size, which would select the narrowest layouts.
+const { UnistylesRuntime } = jest.requireMock("react-native-unistyles");
+UnistylesRuntime.screen = UnistylesRuntime.miniRuntime.screen = { width: 390, height: 844 };
+
 // The backend is unreachable: Auth and Functions use `fetch`, and Firestore's requests hang.
 globalThis.fetch = () => Promise.reject(new TypeError("Network request failed"));
 globalThis.XMLHttpRequest = class {
