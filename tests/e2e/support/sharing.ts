@@ -27,9 +27,9 @@ export async function signInAndOpenDetail(page, user, tab?) {
 }
 
 /** Seeds Maria's bill with Jose as its payer, and opens its detail on a device of each. */
-export async function openSharedBill(ownerPage, payerPage) {
+export async function openSharedBill(ownerPage, payerPage, billFields?) {
   const [owner, payer] = await Promise.all([createUser(), createUser({ displayName: "Jose" })]);
-  const bill = buildBill(owner.userId);
+  const bill = buildBill(owner.userId, billFields);
   await seedMembership(bill, payer);
   await Promise.all([
     signInAndOpenDetail(ownerPage, owner),
