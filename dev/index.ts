@@ -1,16 +1,16 @@
 import "@expo/metro-runtime";
 import "@/styles/unistyles";
 
-import { enableScreens } from "react-native-screens";
+import { Platform } from "react-native";
 
 import { registerApp } from "@/root/register-app";
 
 import { APP_ENDPOINTS } from "./app-endpoints";
+import { hideInactiveScreens } from "./browser/hide-inactive-screens";
 import { createDevServices } from "./create-dev-services";
 import { DevShell } from "./panel/dev-shell";
 
-// Off by default in a browser, where an inactive tab would otherwise stay displayed behind the active one.
-enableScreens();
+if (Platform.OS === "web") hideInactiveScreens();
 // `?headless` mounts no UI, as when the system launches the app for its background task.
 const isHeadless = globalThis.location?.search === "?headless";
 registerApp(createDevServices(APP_ENDPOINTS), isHeadless ? () => null : DevShell);
