@@ -12,6 +12,8 @@ import { LockGate } from "@/features/pin-lock/components/lock-gate";
 import { InterruptedPickNavigator } from "@/features/receipts/components/interrupted-pick-navigator";
 import { NotificationNavigator } from "@/features/reminders/components/notification-navigator";
 
+import { renderScreenScope } from "./screen-scope";
+
 function AccountStack(): ReactElement {
   const birdOutfit = useAccountState((state) => state.profile.birdOutfit);
   // Screens show their own offline state, so a query fails instead of pausing or retrying.
@@ -30,6 +32,7 @@ function AccountStack(): ReactElement {
         <LockGate>
           <OverlayHost>
             <Stack
+              screenLayout={renderScreenScope}
               screenOptions={({ route }) => ({
                 headerShown: false,
                 animation: route.name.startsWith("(forms)/") ? "slide_from_bottom" : "default",

@@ -1,4 +1,4 @@
-import { createContext, useContext } from "react";
+import { createContext, useContext, useSyncExternalStore } from "react";
 
 import { useStore } from "zustand";
 
@@ -8,6 +8,8 @@ import type { AccountState } from "@/data/store/account-state";
 import type { SyncStatus } from "@/data/sync/sync-engine";
 import type { CalendarDate } from "@/domain/calendar-date";
 import type { ObligationItem } from "@/domain/ledger/summary";
+
+import { ScreenUpdatesContext } from "./screen-updates";
 
 export const SessionContext = createContext<Session | null>(null);
 export const AccountContext = createContext<Account | null>(null);
@@ -28,7 +30,9 @@ export function useAccount(): Account {
 export function useAccountState<Selection>(
   selector: (state: AccountState) => Selection,
 ): Selection {
-  return useStore(useAccount().store.state, selector);
+  const { state } = useAccount().store;
+  const { subscribe } = useContext(ScreenUpdatesContext) ?? state;
+  return useSyncExternalStore(subscribe, () => selector(state.getState()));
 }
 
 /** Returns the device's date, which changes at midnight and on foreground. */

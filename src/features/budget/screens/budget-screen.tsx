@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from "react";
+import { type ReactElement, memo, useMemo, useState } from "react";
 
 import { router } from "expo-router";
 
@@ -19,7 +19,7 @@ import { describeShortfall } from "@/features/budget/lib/describe-budget";
 import { openEntryForm } from "@/features/budget/lib/entry-navigation";
 import { formatMonth } from "@/lib/format-date";
 
-export function BudgetScreen(): ReactElement {
+export const BudgetScreen = memo(function BudgetScreen(): ReactElement {
   const { t } = useTranslation(["budget", "common"]);
   const account = useAccountView();
   const { budget, shortfall, openEntries, pastEntries } = useMemo(
@@ -75,4 +75,4 @@ export function BudgetScreen(): ReactElement {
       renderRow={(entry) => <EntryRow entry={entry} />}
     />
   );
-}
+});

@@ -16,8 +16,9 @@ export const EARNINGS_QUERY_KEY = ["earnings"];
  * to the foreground, a notice arrives, or the connection drops or returns.
  */
 function useServerQuery<Data>(options: UseQueryOptions<Data>): UseQueryResult<Data> {
-  const query = useQuery(options);
   const isFocused = useIsFocused();
+  // A preloaded tab must not read from the server before it is opened.
+  const query = useQuery({ ...options, enabled: isFocused });
   const isOffline = useSyncStatus() === "offline";
   const inbox = useAccountState((state) => state.inbox);
   const { deviceEvents } = useAccount().services;

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from "react";
+import { type ReactElement, memo, useMemo } from "react";
 
 import { router } from "expo-router";
 
@@ -73,7 +73,7 @@ function HomeEmptyState(): ReactElement {
   );
 }
 
-export function HomeScreen(): ReactElement {
+export const HomeScreen = memo(function HomeScreen(): ReactElement {
   const { t } = useTranslation("home");
   const { sync } = useAccount();
   const today = useAccountState((state) => state.today);
@@ -92,4 +92,4 @@ export function HomeScreen(): ReactElement {
       {hasItems ? <HomeOverview /> : <HomeEmptyState />}
     </Screen>
   );
-}
+});

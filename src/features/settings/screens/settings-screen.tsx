@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, memo } from "react";
 
 import { useTranslation } from "react-i18next";
 
@@ -13,7 +13,7 @@ import { SignOutButton } from "@/features/settings/components/sign-out-button";
 import { SyncRow } from "@/features/settings/components/sync-row";
 import { usePreferences } from "@/features/settings/hooks/use-preferences";
 
-export function SettingsScreen(): ReactElement {
+export const SettingsScreen = memo(function SettingsScreen(): ReactElement {
   const { t } = useTranslation(["settings", "common", "pinLock"]);
   const [profile, savePreferences] = usePreferences();
   const hasPin = usePinLock().record !== null;
@@ -68,4 +68,4 @@ export function SettingsScreen(): ReactElement {
       <SignOutButton />
     </Screen>
   );
-}
+});
