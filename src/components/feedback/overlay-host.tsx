@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useEffect } from "react";
+import { type ReactElement, type ReactNode, useDeferredValue, useEffect } from "react";
 
 import { View } from "react-native";
 
@@ -12,6 +12,8 @@ import { Toast } from "./toast";
 /** Renders the sheet, the dialog and the toast above `children`, in the same view hierarchy. */
 export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
   const { toast, dialog, sheet } = useOverlayStore();
+  // A toast often accompanies a change of screen, which renders first.
+  const deferredToast = useDeferredValue(toast);
   useEffect(
     () => () => {
       closeDialog();
@@ -29,7 +31,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
       >
         {children}
       </View>
-      {toast && <Toast toast={toast} />}
+      {toast && toast === deferredToast && <Toast toast={toast} />}
       {sheet && !dialog && (
         <Sheet
           key={sheet.key}

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, memo } from "react";
 
 import { useTranslation } from "react-i18next";
 import { useKeyboardState } from "react-native-keyboard-controller";
@@ -46,7 +46,7 @@ interface FormScreenProps extends Omit<ScreenProps, "footer">, SubmitButtonProps
   preview?: string;
 }
 
-export function FormScreen({
+function FormLayout({
   form,
   submitLabel,
   isDestructive,
@@ -81,3 +81,6 @@ export function FormScreen({
     </Screen>
   );
 }
+
+/** A save changes the form state several times, none of which needs a render before it closes. */
+export const FormScreen = memo(FormLayout, (_previousProps, { form }) => form.isFrozen);

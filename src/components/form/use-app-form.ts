@@ -12,10 +12,16 @@ import { requestConfirmation } from "@/components/feedback/overlays";
 import { describeStorageError } from "@/lib/describe-storage-error";
 import { logError } from "@/lib/log-error";
 
+/** A local save ends sooner, and so neither flashes a spinner nor waits for the form to render. */
+const BUSY_DELAY_MS = 150;
+
 export interface FormSubmission {
   /** Validates and saves. Calls made while a save runs, or after the form has closed, do nothing. */
   submit: () => Promise<void>;
+  /** Whether a save has been running for long enough to show progress. */
   isSaving: boolean;
+  /** Whether the screen keeps its content: in the first moments of a save, and while it closes. */
+  isFrozen: boolean;
   /** The message of the last failed save. The typed values stay. */
   saveError: string | undefined;
 }
@@ -42,11 +48,11 @@ export function useAppForm<Input extends FieldValues, Output>({
   const { t } = useTranslation();
   const form = useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
   const [saveError, setSaveError] = useState<string>();
-  const [isClosing, setIsClosing] = useState(false);
+  const [phase, setPhase] = useState<"editing" | "submitting" | "busy" | "closing">("editing");
   const isLocked = useRef(false);
 
   const allowRemoval = usePreventRemove(
-    shouldConfirmDiscard && form.formState.isDirty && !isClosing,
+    shouldConfirmDiscard && form.formState.isDirty && phase !== "closing",
     async ({ repeat }) => {
       const isConfirmed = await requestConfirmation({
         title: t("discard.title"),
@@ -56,7 +62,7 @@ export function useAppForm<Input extends FieldValues, Output>({
         isDestructive: true,
       });
       if (!isConfirmed) return;
-      setIsClosing(true);
+      setPhase("closing");
       repeat();
     },
   );
@@ -65,6 +71,8 @@ export function useAppForm<Input extends FieldValues, Output>({
     if (isLocked.current) return;
     isLocked.current = true;
     setSaveError(undefined);
+    setPhase("submitting");
+    const busyTimer = setTimeout(() => setPhase("busy"), BUSY_DELAY_MS);
     let leaveScreen = undefined as (() => void) | void;
     try {
       await form.handleSubmit(
@@ -76,15 +84,23 @@ export function useAppForm<Input extends FieldValues, Output>({
       triggerHaptic("error");
       setSaveError(describeError(error));
     }
+    clearTimeout(busyTimer);
     if (!leaveScreen) {
       isLocked.current = false;
+      setPhase("editing");
       return;
     }
     triggerHaptic("success");
-    setIsClosing(true);
+    setPhase("closing");
     allowRemoval();
     leaveScreen();
   };
 
-  return { ...form, submit, saveError, isSaving: form.formState.isSubmitting };
+  return {
+    ...form,
+    submit,
+    saveError,
+    isSaving: phase === "busy",
+    isFrozen: phase === "submitting" || phase === "closing",
+  };
 }

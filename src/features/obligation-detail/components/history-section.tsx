@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useDeferredValue } from "react";
 
 import { router } from "expo-router";
 
@@ -20,7 +20,8 @@ const PREVIEW_ROW_COUNT = 8;
 export function HistorySection({ obligation }: { obligation: Obligation }): ReactElement {
   const { t } = useTranslation("obligationDetail");
   const today = useToday();
-  const { value: entries, error } = useHistoryEntries(obligation);
+  const { value, error } = useHistoryEntries(obligation);
+  const entries = useDeferredValue(value);
   const entryCount = entries?.length ?? 0;
   const showAllAction = {
     label: t("history.showAll", { total: formatCount(entryCount) }),

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, memo, useDeferredValue } from "react";
 
 import { useTranslation } from "react-i18next";
 
@@ -23,10 +23,29 @@ import { RemindersSection } from "@/features/reminders/components/reminders-sect
 import { DoublePaymentBanner } from "@/features/sharing/components/double-payment-banner";
 import { SharingSection } from "@/features/sharing/components/sharing-section";
 
+const DetailSections = memo(function DetailSections({
+  item,
+}: {
+  item: ObligationItem;
+}): ReactElement {
+  return (
+    <>
+      <RemindersSection item={item} />
+      <SharingSection item={item} />
+      <HistorySection obligation={item.obligation} />
+      <ScheduleSection item={item} />
+      <TrueCostCard terms={item.obligation} />
+      <FactsSection item={item} />
+    </>
+  );
+});
+
 function ObligationDetail({ item }: { item: ObligationItem }): ReactElement {
   const { t } = useTranslation();
   const account = useAccount();
   const { obligation } = item;
+  // The balance and its actions render first, so a screen transition need not wait for the rest.
+  const deferredItem = useDeferredValue<ObligationItem | null>(item, null);
   const actions = listMenuActions(
     account,
     item,
@@ -53,12 +72,7 @@ function ObligationDetail({ item }: { item: ObligationItem }): ReactElement {
         <PrimaryActions item={item} />
         <FollowUpButton items={[item]} payee={obligation.payee} />
       </Column>
-      <RemindersSection item={item} />
-      <SharingSection item={item} />
-      <HistorySection obligation={obligation} />
-      <ScheduleSection item={item} />
-      <TrueCostCard terms={obligation} />
-      <FactsSection item={item} />
+      {deferredItem && <DetailSections item={deferredItem} />}
     </Screen>
   );
 }
