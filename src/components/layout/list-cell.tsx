@@ -1,6 +1,8 @@
 import { type ReactElement, useLayoutEffect, useRef } from "react";
 
-import { View, type ViewProps } from "react-native";
+import type { ViewProps } from "react-native";
+
+import { PlainView } from "@/components/ui/plain-view";
 
 /**
  * A FlashList cell that drops a layout event which arrives after the cell was removed or recycled.
@@ -18,5 +20,5 @@ export function ListCell({
       currentHandler.current = undefined;
     };
   }, [onLayout]);
-  return <View {...props} onLayout={(event) => currentHandler.current?.(event)} />;
+  return <PlainView {...props} onLayout={(event) => currentHandler.current?.(event)} />;
 }

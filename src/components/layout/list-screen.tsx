@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useCallback } from "react";
 
 import { Platform } from "react-native";
 
@@ -12,6 +12,8 @@ import { usePullToRefresh } from "./use-pull-to-refresh";
 
 /** Filtering or sorting must show the first rows, not keep an earlier row in place. */
 const SCROLL_ANCHORING = { disabled: true };
+/** FlashList's default on phones. In a browser its default is twice this. */
+const DRAW_DISTANCE = 250;
 
 interface ListScreenProps<Item>
   extends ScreenFrameProps, Pick<FlashListProps<Item>, "getItemType"> {
@@ -39,15 +41,20 @@ export function ListScreen<Item>({
   ...frameProps
 }: ListScreenProps<Item>): ReactElement {
   const refreshControl = usePullToRefresh(onRefresh);
+  const renderItem = useCallback(
+    ({ item }: { item: Item }) => <ContentColumn>{renderRow(item)}</ContentColumn>,
+    [renderRow],
+  );
   return (
     <ScreenFrame {...frameProps}>
       {!!toolbar && <ContentColumn style={styles.toolbar}>{toolbar}</ContentColumn>}
       <FlashList
         data={items}
+        drawDistance={DRAW_DISTANCE}
         CellRendererComponent={ListCell}
         keyExtractor={getKey}
         getItemType={getItemType}
-        renderItem={({ item }) => <ContentColumn>{renderRow(item)}</ContentColumn>}
+        renderItem={renderItem}
         ListHeaderComponent={<ContentColumn style={styles.header}>{header}</ContentColumn>}
         ListEmptyComponent={<ContentColumn>{emptyState}</ContentColumn>}
         ListFooterComponent={<BottomSpacer {...frameProps} />}

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, memo } from "react";
 
 import { View } from "react-native";
 
@@ -11,7 +11,7 @@ import type { ColorName } from "@/styles/themes";
 
 import { STATUS_APPEARANCE } from "./obligation-appearance";
 
-export function StatusChip({
+export const StatusChip = memo(function StatusChip({
   status,
   color = STATUS_APPEARANCE[status].color,
 }: {
@@ -27,7 +27,7 @@ export function StatusChip({
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create((theme) => ({
   chip: {

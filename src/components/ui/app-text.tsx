@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, memo } from "react";
 
 import { Text, type TextProps } from "react-native";
 
@@ -13,7 +13,7 @@ export interface AppTextProps extends TextProps {
   align?: "left" | "center" | "right";
 }
 
-export function AppText({
+export const AppText = memo(function AppText({
   variant = "body",
   color = "text",
   align = "left",
@@ -29,7 +29,7 @@ export function AppText({
       style={[styles.text(variant, color, align), style]}
     />
   );
-}
+});
 
 const styles = StyleSheet.create((theme) => ({
   text: (variant: TextVariant, color: ColorName, textAlign: AppTextProps["align"]) => ({

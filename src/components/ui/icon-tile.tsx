@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, memo } from "react";
 
 import { View } from "react-native";
 
@@ -16,7 +16,7 @@ interface IconTileProps {
   isOptional?: boolean;
 }
 
-export function IconTile({
+export const IconTile = memo(function IconTile({
   name,
   tone = "accent",
   isOptional = false,
@@ -26,7 +26,7 @@ export function IconTile({
       <Icon name={name} color={tone} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create((theme, runtime) => ({
   tile: (tone: Tone, isOptional: boolean) => ({

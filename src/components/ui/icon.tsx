@@ -1,4 +1,4 @@
-import type { ComponentProps, ReactElement } from "react";
+import { type ComponentProps, type ReactElement, memo } from "react";
 
 import Ionicons from "@expo/vector-icons/Ionicons";
 import { useUnistyles } from "react-native-unistyles";
@@ -14,7 +14,11 @@ interface IconProps {
 }
 
 /** A decorative glyph, hidden from screen readers. */
-export function Icon({ name, color = "text", size = 20 }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  color = "text",
+  size = 20,
+}: IconProps): ReactElement {
   const { theme } = useUnistyles();
   return <Ionicons name={name} size={size} color={theme.colors[color]} aria-hidden />;
-}
+});

@@ -7,6 +7,8 @@ import { StyleSheet } from "react-native-unistyles";
 
 import { toPercent } from "@/lib/describe-obligation";
 
+import { PlainView } from "./plain-view";
+
 interface ProgressBarProps {
   /** From 0 to 1. */
   progress: number;
@@ -28,7 +30,9 @@ export function ProgressBar({ progress, isOnHero = false, label }: ProgressBarPr
       aria-valuenow={percent}
       style={styles.track(isOnHero)}
     >
-      <View style={[styles.fill(isOnHero), { width: `${percent}%` }]} />
+      <PlainView style={{ flex: 1, width: `${percent}%` }}>
+        <View style={styles.fill(isOnHero)} />
+      </PlainView>
     </View>
   );
 }
@@ -41,7 +45,7 @@ const styles = StyleSheet.create((theme) => ({
     backgroundColor: isOnHero ? theme.colors.heroDivider : theme.colors.track,
   }),
   fill: (isOnHero: boolean) => ({
-    height: "100%",
+    flex: 1,
     borderRadius: theme.radius.pill,
     backgroundColor: isOnHero ? theme.colors.mango : theme.colors.accent,
   }),

@@ -1,21 +1,17 @@
-import { type ReactElement, useCallback, useDeferredValue, useMemo, useState } from "react";
-
-import { router } from "expo-router";
+import { type ReactElement, memo, useCallback, useMemo, useState } from "react";
 
 import { useTranslation } from "react-i18next";
 
-import { showSheet } from "@/components/feedback/overlays";
 import { SearchBox } from "@/components/form/text-box";
 import { ListScreen } from "@/components/layout/list-screen";
 import { EmptyState, LoadingState } from "@/components/layout/screen-states";
 import { ObligationRow } from "@/components/obligations/obligation-row";
-import { IconButton } from "@/components/ui/icon-button";
-import { Pill, PillGroup } from "@/components/ui/pills";
+import { Pill } from "@/components/ui/pills";
 import { Column, Row } from "@/components/ui/stack";
 import { useAccount, useAccountState, useIsDownloading, useToday } from "@/data/hooks/use-account";
 import { useLocalValue } from "@/data/hooks/use-local-value";
 import type { ObligationItem } from "@/domain/ledger/summary";
-import { ListOptions } from "@/features/obligations/components/list-options";
+import { ListActions, ListTabs } from "@/features/obligations/components/list-controls";
 import {
   type CategoryFilter,
   LIST_TABS,
@@ -28,7 +24,11 @@ import { showObligationActions } from "@/features/payments/lib/obligation-action
 import { SharedTabHeader } from "@/features/sharing/components/shared-tab-header";
 import { openAddForm } from "@/lib/navigation";
 
-export function ObligationListScreen({ requestedTab }: { requestedTab?: string }): ReactElement {
+export const ObligationListScreen = memo(function ObligationListScreen({
+  requestedTab,
+}: {
+  requestedTab?: string;
+}): ReactElement {
   const { t } = useTranslation(["obligations", "common"]);
   const account = useAccount();
   const { userId } = account;
@@ -39,7 +39,6 @@ export function ObligationListScreen({ requestedTab }: { requestedTab?: string }
   const [category, setCategory] = useState<CategoryFilter>("all");
   /** Null while the search box is closed. */
   const [query, setQuery] = useState<string | null>(null);
-  const appliedQuery = useDeferredValue(query ?? "");
   const tab = LIST_TABS.find((candidate) => candidate === requestedTab) ?? "active";
 
   const itemsByTab = useMemo(() => groupByTab(items, userId), [items, userId]);
@@ -48,23 +47,10 @@ export function ObligationListScreen({ requestedTab }: { requestedTab?: string }
     [itemsByTab, tab, sortOrder],
   );
   const visibleItems = useMemo(
-    () => filterItems(sortedItems, category, appliedQuery),
-    [sortedItems, category, appliedQuery],
+    () => filterItems(sortedItems, category, query ?? ""),
+    [sortedItems, category, query],
   );
 
-  const tabOptions = LIST_TABS.filter(
-    (value) => value !== "archived" || value === tab || itemsByTab.has(value),
-  ).map((value) => ({
-    value,
-    label: [t(`tabs.${value}`), value === "active" && itemsByTab.get(value)?.length]
-      .filter(Boolean)
-      .join(" "),
-  }));
-  const openOptions = (): void =>
-    showSheet({
-      title: t("filter.title"),
-      content: <ListOptions initialCategory={category} onCategoryChange={setCategory} />,
-    });
   const clearFilters = (): void => {
     setCategory("all");
     setQuery(null);
@@ -73,16 +59,16 @@ export function ObligationListScreen({ requestedTab }: { requestedTab?: string }
     (item: ObligationItem) => showObligationActions(account, item),
     [account],
   );
+  const renderRow = useCallback(
+    (item: ObligationItem) => (
+      <ObligationRow item={item} today={today} userId={userId} onLongPress={showActions} />
+    ),
+    [today, userId, showActions],
+  );
   const emptyKind = sortedItems.length > 0 ? "filtered" : tab;
   const filterPills = (
     <Column>
-      <PillGroup
-        role="tab"
-        label={t("tabsLabel")}
-        options={tabOptions}
-        value={tab}
-        onChange={(value) => router.setParams({ tab: value })}
-      />
+      <ListTabs tab={tab} itemsByTab={itemsByTab} />
       {category !== "all" && (
         <Row>
           <Pill
@@ -100,19 +86,12 @@ export function ObligationListScreen({ requestedTab }: { requestedTab?: string }
       kind="tab"
       title={t("title")}
       headerActions={
-        <>
-          <IconButton
-            icon="people-outline"
-            label={t("people")}
-            onPress={() => router.navigate("/people")}
-          />
-          <IconButton icon="options-outline" label={t("filter.title")} onPress={openOptions} />
-          <IconButton
-            icon={query === null ? "search-outline" : "close"}
-            label={t(query === null ? "search" : "closeSearch")}
-            onPress={() => setQuery(query === null ? "" : null)}
-          />
-        </>
+        <ListActions
+          category={category}
+          isSearching={query !== null}
+          onCategoryChange={setCategory}
+          onQueryChange={setQuery}
+        />
       }
       toolbar={
         query === null ? (
@@ -130,9 +109,7 @@ export function ObligationListScreen({ requestedTab }: { requestedTab?: string }
       }
       items={visibleItems}
       getKey={(item) => item.obligation.id}
-      renderRow={(item) => (
-        <ObligationRow item={item} today={today} userId={userId} onLongPress={showActions} />
-      )}
+      renderRow={renderRow}
       emptyState={
         isDownloading ? (
           <LoadingState />
@@ -152,4 +129,4 @@ export function ObligationListScreen({ requestedTab }: { requestedTab?: string }
       onRefresh={() => account.sync.refreshFromServer()}
     />
   );
-}
+});
