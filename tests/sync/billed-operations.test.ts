@@ -127,15 +127,16 @@ describe("reopening an unchanged medium account", () => {
   it("reads at most 20 documents, plus 3 per shared obligation", async () => {
     await relaunchApp();
     const { appReads, functionReads } = operationCounts;
-    expect(appReads + functionReads).toBeLessThanOrEqual(20 + 3 * SHARED_COUNT);
+    const lookupPaths = new Set((await countRuleLookups()).keys());
+    expect(appReads + functionReads + lookupPaths.size).toBeLessThanOrEqual(20 + 3 * SHARED_COUNT);
     expect(operationCounts).toEqual({
-      appReads: 10 + 3 * SHARED_COUNT,
+      appReads: 10 + 2 * SHARED_COUNT,
       appWrites: 1,
       functionReads: 2,
       functionWrites: 0,
     });
-    // The registration's write checks the tombstone, and both queries of a shared bill check the bill.
-    expect(new Set((await countRuleLookups()).keys())).toEqual(
+    // The registration's write checks the tombstone, and the query of a shared bill's rows checks the bill.
+    expect(lookupPaths).toEqual(
       new Set([
         `deletedAccounts/${user.userId}`,
         ...sharedBills.map(({ id }) => `obligations/${id}`),

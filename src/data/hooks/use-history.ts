@@ -13,11 +13,12 @@ export interface HistoryLoad<Value> {
 
 /** Loads the histories of `obligationIds`, or all. `value` identifies the loaded version of the rows. */
 function useHistoryVersion(obligationIds?: readonly string[]): HistoryLoad<number> {
-  const { store } = useAccount();
+  const { store, sync } = useAccount();
   const historyVersion = useAccountState((state) => state.historyVersion);
   const [outcome, setOutcome] = useState<{ error?: unknown }>({});
   const isLoaded = store.database.hasHistories(obligationIds);
 
+  useEffect(() => sync.followReceipts(obligationIds), [sync, obligationIds]);
   useEffect(() => {
     if (isLoaded) return;
     store.loadHistories(obligationIds).then(

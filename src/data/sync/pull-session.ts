@@ -26,6 +26,8 @@ const OWN_QUERIES: [Collection, string][] = [
 ];
 
 export interface PullObserver {
+  /** Returns whether to pull the receipts of a shared obligation. */
+  needsReceipts(obligationId: string): boolean;
   /** Every listener is current and what they delivered is committed. */
   onCurrent(): void;
   /** A listener is waiting for the server. */
@@ -45,6 +47,8 @@ export class PullSession {
   private readonly uncommittedQueryIds = new Set<string>();
   private readonly bufferedRecords = new Map<string, PulledRecord>();
   private sharedObligationIds: ReadonlySet<string> | undefined;
+  /** Obligations that an earlier list lacked, whose rows and cursors may be queued for removal. */
+  private readonly newlySharedIds = new Set<string>();
   private hasNewSharedList = false;
   private unrecoveredShards: readonly string[];
   private lastCommit = Promise.resolve();
@@ -75,6 +79,17 @@ export class PullSession {
     this.isStopped = true;
     this.unsubscribers.forEach((unsubscribe) => unsubscribe());
     this.unsubscribers.clear();
+  }
+
+  /** Opens the listeners that shared obligations lack: on payments, and on receipts where requested. */
+  subscribeToSharedRows(): void {
+    for (const id of this.sharedObligationIds ?? []) {
+      for (const collection of HISTORY_COLLECTIONS) {
+        const isNeeded = collection === "payments" || this.observer.needsReceipts(id);
+        if (isNeeded && !this.unsubscribers.has(getCursorId(collection, "obligationId", id)))
+          this.subscribeFromCursor(collection, "obligationId", id, !this.newlySharedIds.has(id));
+      }
+    }
   }
 
   private subscribeFromCursor(
@@ -129,15 +144,11 @@ export class PullSession {
   }
 
   private followSharedObligations(obligationIds: ReadonlySet<string>): void {
-    // An obligation that an earlier list lacked may have its rows and cursors queued for removal.
-    const isFirstList = this.sharedObligationIds === undefined;
-    for (const collection of HISTORY_COLLECTIONS) {
-      for (const id of obligationIds) {
-        if (!this.sharedObligationIds?.has(id))
-          this.subscribeFromCursor(collection, "obligationId", id, isFirstList);
-      }
-      for (const id of this.sharedObligationIds ?? []) {
-        if (obligationIds.has(id)) continue;
+    const previousIds = this.sharedObligationIds ?? obligationIds;
+    for (const id of obligationIds) if (!previousIds.has(id)) this.newlySharedIds.add(id);
+    for (const id of previousIds) {
+      if (obligationIds.has(id)) continue;
+      for (const collection of HISTORY_COLLECTIONS) {
         const queryId = getCursorId(collection, "obligationId", id);
         this.unsubscribers.get(queryId)?.();
         for (const queryIds of [this.unsubscribers, this.waitingQueryIds, this.uncommittedQueryIds])
@@ -146,6 +157,7 @@ export class PullSession {
     }
     this.sharedObligationIds = obligationIds;
     this.hasNewSharedList = true;
+    this.subscribeToSharedRows();
   }
 
   private async commitBuffer(): Promise<void> {

@@ -121,6 +121,8 @@ async function stageRecovery(
   // The repair at launch fails on a full disk.
   await stageLocalRepair(batch, currentTime);
   batch.recoveredShards = recoveredShards;
+  // The pull sets the cursors of the queries that it ran; any other query must also start over.
+  batch.database.getTable("cursors").forEach((cursor) => batch.removeRecord("cursors", cursor));
   if (recoveredShards.includes(COMMIT_LOG)) await stageUnsyncedRecords(batch, records);
 }
 

@@ -28,6 +28,7 @@ export class SyncEngine {
   private readonly pullRetry = new RetryTimer(() => this.restartPull());
   private readonly uploadRetry = new RetryTimer(() => this.startUpload());
   private readonly unsubscribers: (() => void)[];
+  private readonly receiptObligationIds = new Set<string>();
   private credentials: "unresolved" | "valid" | "missing" = "unresolved";
   private session: PullSession | undefined;
   /** Identifies the latest `restartPull`, so that a superseded one opens no session. */
@@ -42,6 +43,7 @@ export class SyncEngine {
     private readonly store: AccountStore,
     private readonly services: SyncServices,
   ) {
+    let wasConnected = true;
     this.markPullWaiting();
     this.unsubscribers = [
       services.auth.subscribeToUser((user) => {
@@ -50,9 +52,11 @@ export class SyncEngine {
         void this.startUpload();
       }),
       services.deviceEvents.subscribeToConnectivity((isConnected) => {
-        if (isConnected) return this.retryNow();
-        this.isUnreachable = true;
-        this.markPullWaiting();
+        // A stream that spans a disconnection can appear current and never deliver again.
+        this.isUnreachable ||= !isConnected || !wasConnected;
+        wasConnected = isConnected;
+        if (isConnected) this.retryNow();
+        else this.markPullWaiting();
       }),
       services.deviceEvents.subscribeToActivity(
         (activity) => activity === "active" && this.retryNow(),
@@ -92,6 +96,12 @@ export class SyncEngine {
   refreshFromServer(timeoutMs?: number): Promise<boolean> {
     void this.restartPull(true);
     return this.syncNow(timeoutMs);
+  }
+
+  /** Starts pulling the receipts of the shared obligations among `obligationIds`, which launch skips. */
+  followReceipts(obligationIds: Iterable<string> = this.store.getState().itemsById.keys()): void {
+    for (const id of obligationIds) this.receiptObligationIds.add(id);
+    this.session?.subscribeToSharedRows();
   }
 
   stop(): void {
@@ -142,6 +152,7 @@ export class SyncEngine {
       await this.store.waitForWrites();
       if (attempt !== this.pullAttempt) return;
       this.session = new PullSession(this.store, this.services.database, serverTime, {
+        needsReceipts: (obligationId) => this.receiptObligationIds.has(obligationId),
         onCurrent: () => this.markPullCurrent(),
         onWaiting: () => this.markPullWaiting(),
         onFailure: (error) => this.handlePullFailure(error),

@@ -32,6 +32,8 @@ async function settleDevices(world: World) {
   for (const device of world.devices)
     await runTask(world, device, async () => device.account?.store.database.loadHistories());
   await waitForSync(world);
+  for (const device of world.devices)
+    await runTask(world, device, async () => device.account?.sync.followReceipts());
   await world.scheduler.advanceTime(MAXIMUM_DELAY_MS);
   await waitForSync(world);
 }
