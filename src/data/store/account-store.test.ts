@@ -51,6 +51,7 @@ describe("AccountStore", () => {
     );
     expect(store.getState()).toBe(stateBefore);
     expect((await store.loadHistory(obligation.id)).payments).toEqual([]);
+    await store.close();
   });
 
   it("opens from cached summaries without reading any history", async () => {

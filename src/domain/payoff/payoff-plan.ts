@@ -119,7 +119,7 @@ function summarizeProjections(projections: readonly DebtProjection[]): PayoffPla
  * Pays arrears today and every due on its date. Unless `strategy` is `unchanged`, `extraAmount` and
  * the regular payments of the debts already cleared go each month to the first open debt in its order.
  */
-export function buildPayoffPlan(
+function buildPayoffPlan(
   { debts, getRows, today, extraAmount }: PayoffInput,
   strategy: PayoffStrategy,
 ): PayoffPlan {

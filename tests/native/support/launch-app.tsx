@@ -52,7 +52,7 @@ export async function storeSampleHousehold() {
 }
 
 /** Runs the pending promises, and the timers of a screen transition. */
-export const flushUpdates = () => act(() => jest.advanceTimersByTimeAsync(500));
+const flushUpdates = () => act(() => jest.advanceTimersByTimeAsync(500));
 
 /** Loads the production entry, which defines the background task and registers the UI. */
 export function loadEntry() {

@@ -9,7 +9,7 @@ import {
 import { canGet, canList, canWrite } from "./access-rules";
 
 /** A document changed between a transaction's read and its commit. */
-export class ContentionError extends Error {}
+class ContentionError extends Error {}
 
 /** Firestore with its security rules. A write replaces the document object, so identity is its version. */
 export class MemoryServer {
