@@ -8,7 +8,10 @@ import { PullSession } from "./pull-session";
 it("has a composite index for every query that resumes from a cursor", async () => {
   const { store } = await openTestStore();
   const subscribe = vi.fn(() => vi.fn());
-  const session = new PullSession(store, { subscribe }, 0, { onWaiting: vi.fn() });
+  const session = new PullSession(store, { subscribe }, 0, {
+    onWaiting: vi.fn(),
+    needsReceipts: () => true,
+  });
   const [, sharedObserver] = subscribe.mock.calls.find(([{ field }]) => field === "memberIds");
   sharedObserver.onSnapshot({ changedDocuments: [], listIds: () => ["shared-obligation"] });
   session.stop();

@@ -35,6 +35,8 @@ export class SyncEngine {
   private pullAttempt = 0;
   private waitTimers: ReturnType<typeof setTimeout>[] = [];
   private isPullCurrent = false;
+  /** Whether the latest attempt has failed or has waited longer than `OFFLINE_DELAY_MS`. */
+  private isPullStalled = false;
   private isUnreachable = false;
   private isUploading = false;
   private isStopped = false;
@@ -52,11 +54,13 @@ export class SyncEngine {
         void this.startUpload();
       }),
       services.deviceEvents.subscribeToConnectivity((isConnected) => {
-        // A stream that spans a disconnection can appear current and never deliver again.
-        this.isUnreachable ||= !isConnected || !wasConnected;
+        const isRegained = isConnected && !wasConnected;
         wasConnected = isConnected;
-        if (isConnected) this.retryNow();
-        else this.markPullWaiting();
+        // A stream that spans a disconnection can appear current and never deliver again.
+        if (isRegained) void this.restartPull(true);
+        if (isConnected) return this.retryNow();
+        this.isUnreachable = true;
+        this.markPullWaiting();
       }),
       services.deviceEvents.subscribeToActivity(
         (activity) => activity === "active" && this.retryNow(),
@@ -112,7 +116,8 @@ export class SyncEngine {
   }
 
   private retryNow(): void {
-    if (this.isUnreachable || this.pullRetry.failureCount > 0) void this.restartPull();
+    // Restarting an attempt that is under way would let frequent requests starve the pull.
+    if (this.isPullStalled) void this.restartPull();
     void this.startUpload();
   }
 
@@ -142,6 +147,7 @@ export class SyncEngine {
   private async restartPull(needsNewConnection = this.isUnreachable): Promise<void> {
     if (this.isStopped) return;
     this.stopPull();
+    this.isPullStalled = false;
     this.markPullWaiting();
     if (this.credentials !== "valid") return;
     const attempt = this.pullAttempt;
@@ -164,6 +170,7 @@ export class SyncEngine {
 
   private handlePullFailure(error?: unknown): void {
     this.stopPull();
+    this.isPullStalled = true;
     // A listener on a shared obligation is denied when the share ends; the next pull removes it.
     const isDenied = error instanceof PermissionDeniedError;
     if (!isDenied) this.isUnreachable = true;
@@ -185,7 +192,7 @@ export class SyncEngine {
         MAXIMUM_STALL_TIMEOUT_MS,
       );
       const markUnreachable = (): void => {
-        this.isUnreachable = true;
+        this.isUnreachable = this.isPullStalled = true;
         this.publishStatus();
       };
       this.waitTimers = [
@@ -199,7 +206,7 @@ export class SyncEngine {
   private markPullCurrent(): void {
     const wasUnreachable = this.isUnreachable;
     this.isPullCurrent = true;
-    this.isUnreachable = false;
+    this.isUnreachable = this.isPullStalled = false;
     this.clearWaitTimers();
     this.pullRetry.resetBackoff();
     if (wasUnreachable) void this.startUpload();

@@ -58,16 +58,20 @@ export function createFirestorePushQueue(firestore: Firestore): PushQueue {
     unregisterDevice: ({ token }) => deleteDoc(doc(firestore, "devices", token)),
     fetchMessages: async (device) =>
       (await getDocsFromServer(buildQuery(device))).docs.map(toPushMessage),
-    subscribeToMessages: (device, onMessages, onError) =>
-      onSnapshot(
+    subscribeToMessages(device, onMessages, onError) {
+      // A deletion that is repeated after a lost acknowledgement is denied, and the SDK then reports
+      // its cached copy of the message as added again.
+      const deliveredIds = new Set<string>();
+      return onSnapshot(
         buildQuery(device),
         (snapshot) => {
-          const additions = snapshot.docChanges().filter((change) => change.type === "added");
-          if (additions.length > 0)
-            onMessages(additions.map((change) => toPushMessage(change.doc)));
+          const additions = snapshot.docs.filter(({ id }) => !deliveredIds.has(id));
+          additions.forEach(({ id }) => deliveredIds.add(id));
+          if (additions.length > 0) onMessages(additions.map(toPushMessage));
         },
         onError,
-      ),
+      );
+    },
     deleteMessage: (messageId) => deleteDoc(doc(firestore, "pushMessages", messageId)),
   };
 }
