@@ -1,5 +1,5 @@
 import { type CalendarMonth, getMonth } from "@/domain/calendar-date";
-import { compareStrings } from "@/domain/compare-strings";
+import { groupBy } from "@/domain/group-by";
 import { listEffectiveRows } from "@/domain/ledger/rows";
 import type { ObligationItem } from "@/domain/ledger/summary";
 import type { Centavos } from "@/domain/money";
@@ -37,9 +37,13 @@ export function listPaymentEntries(
         entries.push({ payment, obligation, receipt: findReceipt?.(payment.id) });
     });
   });
-  return entries.sort(
-    ({ payment: left }, { payment: right }) =>
-      compareStrings(right.paidOn, left.paidOn) || right.createdAt - left.createdAt,
+  // Sorting each day separately takes far fewer comparisons than sorting all entries.
+  const entriesByDate = groupBy(entries, ({ payment }) => payment.paidOn);
+  const dates = [...entriesByDate.keys()].sort().reverse();
+  return dates.flatMap((date) =>
+    entriesByDate
+      .get(date)!
+      .sort((left, right) => right.payment.createdAt - left.payment.createdAt),
   );
 }
 
