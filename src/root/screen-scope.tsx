@@ -6,10 +6,11 @@ import { ScreenUpdates, ScreenUpdatesContext } from "@/data/hooks/screen-updates
 import { useAccount } from "@/data/hooks/use-account";
 
 function ScreenScope({ children }: { children: ReactNode }): ReactElement {
-  const { store } = useAccount();
+  const { store, sync } = useAccount();
   const isFocused = useIsFocused();
   const [updates] = useState(() => new ScreenUpdates());
   useLayoutEffect(() => store.state.subscribe(updates.handleChange), [store, updates]);
+  useLayoutEffect(() => sync.state.subscribe(updates.handleChange), [sync, updates]);
   // A layout effect, so that a screen that gains focus is current in its first frame.
   useLayoutEffect(() => updates.setFocused(isFocused), [updates, isFocused]);
   return <ScreenUpdatesContext value={updates}>{children}</ScreenUpdatesContext>;

@@ -5,7 +5,7 @@ const HIDDEN_UPDATE_DELAY_MS = 500;
 
 type Subscribe = (listener: () => void) => () => void;
 
-/** Relays a store's changes to one screen: at once while it has focus, and otherwise after a delay. */
+/** Relays state changes to one screen: at once while it has focus, and otherwise after a delay. */
 export class ScreenUpdates {
   private readonly listeners = new Set<() => void>();
   private isFocused = true;

@@ -1,6 +1,6 @@
 import { createContext, useContext, useSyncExternalStore } from "react";
 
-import { useStore } from "zustand";
+import type { StoreApi } from "zustand";
 
 import type { Account } from "@/data/session/account";
 import type { Session } from "@/data/session/session";
@@ -26,13 +26,20 @@ export function useAccount(): Account {
   return account;
 }
 
+/** Reads one of the stores whose changes a screen's `ScreenUpdates` relays. */
+function useScreenStore<State, Selection>(
+  store: StoreApi<State>,
+  selector: (state: State) => Selection,
+): Selection {
+  const { subscribe } = useContext(ScreenUpdatesContext) ?? store;
+  return useSyncExternalStore(subscribe, () => selector(store.getState()));
+}
+
 /** `selector` must return a stable value: a primitive or a part of the state, not a new object. */
 export function useAccountState<Selection>(
   selector: (state: AccountState) => Selection,
 ): Selection {
-  const { state } = useAccount().store;
-  const { subscribe } = useContext(ScreenUpdatesContext) ?? state;
-  return useSyncExternalStore(subscribe, () => selector(state.getState()));
+  return useScreenStore(useAccount().store.state, selector);
 }
 
 /** Returns the device's date, which changes at midnight and on foreground. */
@@ -46,7 +53,7 @@ export function useObligationItem(obligationId: string | undefined): ObligationI
 }
 
 export function useSyncStatus(): SyncStatus {
-  return useStore(useAccount().sync.state, (state) => state.status);
+  return useScreenStore(useAccount().sync.state, (state) => state.status);
 }
 
 /** Returns whether the first download after sign-in is under way, so that "no data" is not known yet. */

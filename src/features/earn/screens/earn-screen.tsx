@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, memo } from "react";
 
 import { router } from "expo-router";
 
@@ -8,6 +8,8 @@ import { Screen } from "@/components/layout/screen";
 import { ListRow } from "@/components/ui/list-row";
 import { Section } from "@/components/ui/section";
 import { computeBalances } from "@/domain/earnings/balances";
+import type { ReferralProgram } from "@/domain/earnings/callables";
+import type { Earnings } from "@/domain/earnings/records";
 import { BalanceCard } from "@/features/earn/components/balance-card";
 import { EarningsFallback } from "@/features/earn/components/earnings-fallback";
 import { ProgramTerms } from "@/features/earn/components/program-terms";
@@ -19,9 +21,44 @@ import {
   useReferralCounts,
   useReferralProgram,
 } from "@/features/earn/hooks/use-earnings-queries";
+import type { ReferralCounts } from "@/services/earnings/earnings-gateway";
+
+interface EarnContentProps {
+  program: ReferralProgram;
+  earnings: Earnings;
+  counts: ReferralCounts;
+}
+
+/** Memoised, because the queries re-render the screen whenever its focus changes. */
+const EarnContent = memo(function EarnContent({
+  program,
+  earnings,
+  counts,
+}: EarnContentProps): ReactElement {
+  const { t } = useTranslation(["earn", "premium"]);
+  return (
+    <>
+      <ReferralCodeCard program={program} />
+      <BalanceCard balances={computeBalances(earnings)} />
+      <ReferralCountsSection counts={counts} />
+      <ReleasesSection commissions={earnings.commissions} />
+      <Section title={t("premium.title")}>
+        <ListRow
+          icon="sparkles-outline"
+          tone="warning"
+          title={t("premium:title")}
+          subtitle={t("premium.summary")}
+          hasChevron
+          onPress={() => router.navigate("/premium")}
+        />
+      </Section>
+      <ProgramTerms commissionAmount={program.commissionAmount} />
+    </>
+  );
+});
 
 export function EarnScreen(): ReactElement {
-  const { t } = useTranslation(["earn", "common", "premium"]);
+  const { t } = useTranslation();
   const program = useReferralProgram();
   const earnings = useEarnings();
   const counts = useReferralCounts();
@@ -29,27 +66,11 @@ export function EarnScreen(): ReactElement {
   return (
     <Screen
       kind="tab"
-      title={t("common:tabs.earn")}
+      title={t("tabs.earn")}
       onRefresh={() => Promise.all(queries.map((query) => query.refetch()))}
     >
       {program.isSuccess && earnings.isSuccess && counts.isSuccess ? (
-        <>
-          <ReferralCodeCard program={program.data} />
-          <BalanceCard balances={computeBalances(earnings.data)} />
-          <ReferralCountsSection counts={counts.data} />
-          <ReleasesSection commissions={earnings.data.commissions} />
-          <Section title={t("premium.title")}>
-            <ListRow
-              icon="sparkles-outline"
-              tone="warning"
-              title={t("premium:title")}
-              subtitle={t("premium.summary")}
-              hasChevron
-              onPress={() => router.navigate("/premium")}
-            />
-          </Section>
-          <ProgramTerms commissionAmount={program.data.commissionAmount} />
-        </>
+        <EarnContent program={program.data} earnings={earnings.data} counts={counts.data} />
       ) : (
         <EarningsFallback queries={queries} />
       )}
