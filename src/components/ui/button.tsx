@@ -1,7 +1,10 @@
 import type { ReactElement } from "react";
 
+import { View } from "react-native";
+
 import { StyleSheet } from "react-native-unistyles";
 
+import { isTextOversized } from "@/styles/text-scale";
 import type { ColorName } from "@/styles/themes";
 
 import { AppText } from "./app-text";
@@ -66,7 +69,11 @@ export function Button({
       {isBusy ? (
         <Spinner color={color} isDecorative />
       ) : (
-        icon && <Icon name={icon} color={color} size={18} />
+        icon && (
+          <View style={styles.icon}>
+            <Icon name={icon} color={color} size={18} />
+          </View>
+        )
       )}
       <AppText
         variant={variant === "link" ? "footnoteStrong" : "bodyStrong"}
@@ -104,5 +111,6 @@ const styles = StyleSheet.create((theme, runtime) => ({
     paddingHorizontal: 0,
     borderWidth: 0,
   }),
+  icon: { display: isTextOversized(runtime.screen.width, runtime.fontScale) ? "none" : "flex" },
   flexible: { flexGrow: 1, flexShrink: 1, flexBasis: 130 * runtime.fontScale },
 }));

@@ -122,7 +122,7 @@ export const obligationForm = {
     scope: "When does the change start?",
   },
   hints: {
-    name: "Meralco, car loan, utang kay Ate…",
+    name: "Meralco, utang kay Ate…",
     dueDay: "1 to 31",
     startBalance: "What was owed before the payments and charges recorded here.",
     principal: "Optional. Shows what it really costs, and doesn't change the balance.",

@@ -28,7 +28,7 @@ async function listLayoutFaults(page) {
 /** Resolves to false when no visible view could scroll further. */
 function scrollToEnd(page) {
   return page.evaluate(() => {
-    const scrollViews = [...document.querySelectorAll("div")].filter(
+    const scrollViews = [...document.querySelectorAll("div:not([inert] *)")].filter(
       (view) =>
         view.scrollHeight > view.clientHeight && getComputedStyle(view).overflowY === "auto",
     );

@@ -6,7 +6,7 @@ async function waitForStableFrames() {
   let previousSnapshot;
   for (let frameCount = 0; frameCount < STABLE_FRAME_COUNT;) {
     await new Promise(requestAnimationFrame);
-    const snapshot = [...document.querySelectorAll("[dir=auto]")]
+    const snapshot = [...document.querySelectorAll("[dir=auto]:not([inert] *)")]
       .map((element) => `${element.textContent} ${element.getBoundingClientRect().bottom}`)
       .join();
     const isLoading = [

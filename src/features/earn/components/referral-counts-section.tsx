@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native-unistyles";
 
 import { AppText } from "@/components/ui/app-text";
 import { Section } from "@/components/ui/section";
@@ -14,9 +15,9 @@ export function ReferralCountsSection({ counts }: { counts: ReferralCounts }): R
   const { t } = useTranslation("earn");
   return (
     <Section title={t("counts.title")} gap="xs">
-      <Row align="flex-start">
+      <Row align="flex-start" isWrapping>
         {COUNT_NAMES.map((name) => (
-          <Column key={name} gap="none" isFlexible accessible>
+          <Column key={name} gap="none" accessible style={styles.count}>
             <AppText variant="figure" testID={`referrals-${name}`}>
               {formatCount(counts[`${name}Count`])}
             </AppText>
@@ -30,3 +31,7 @@ export function ReferralCountsSection({ counts }: { counts: ReferralCounts }): R
     </Section>
   );
 }
+
+const styles = StyleSheet.create((_theme, runtime) => ({
+  count: { flexGrow: 1, flexBasis: 84 * runtime.fontScale },
+}));

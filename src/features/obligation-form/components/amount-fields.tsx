@@ -5,15 +5,18 @@ import { useTranslation } from "react-i18next";
 import { AmountField, TextField } from "@/components/form/text-fields";
 import { AppText } from "@/components/ui/app-text";
 import { PillGroup } from "@/components/ui/pills";
+import { TOKENS } from "@/styles/themes";
 
 import { type FieldProps, bindInput, getWording } from "./field-props";
 
 const AMOUNT_MODES = ["each", "total"] as const;
 const RATE_PERIODS = ["month", "year"] as const;
 
+const UNIT_STYLE = { paddingRight: TOKENS.spacing.sm };
+
 function UnitSuffix({ unit }: { unit: string }): ReactElement {
   return (
-    <AppText variant="captionStrong" color="muted">
+    <AppText variant="captionStrong" color="muted" style={UNIT_STYLE}>
       {unit}
     </AppText>
   );
