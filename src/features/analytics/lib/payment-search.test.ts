@@ -33,7 +33,7 @@ describe("payment history", () => {
     ["utang december", ["old"]],
     ["₱1,599.5", ["old"]],
     ["(77),", ["old"]],
-    ["centre", ["new"]],
+    ["center", ["new"]],
     ["jun", ["shared"]],
     [".*", []],
   ])("filters by %j", (query, expected) => {
