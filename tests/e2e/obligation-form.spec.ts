@@ -103,7 +103,7 @@ test("a bill takes 4 taps from Home, and a repeated tap on Save saves it once", 
   ]);
 });
 
-test("instalments, interest and money lent each ask for their own terms", async ({ page }) => {
+test("installments, interest and money lent each ask for their own terms", async ({ page }) => {
   const user = await createUser();
   await seedRecords({ obligations: [buildObligation(user.userId, { payee: "Tita Niña" })] });
   await signIn(page, user);

@@ -17,7 +17,7 @@ export function buildStoreEvents(startTime) {
 }
 
 /** Every value of `values`, some of them twice, in any order. */
-export function arbitraryDeliveries(values) {
+export function createDeliveriesArbitrary(values) {
   return fc.subarray(values).chain((repeatedValues) => {
     const deliveries = [...values, ...repeatedValues];
     return fc.shuffledSubarray(deliveries, { minLength: deliveries.length });

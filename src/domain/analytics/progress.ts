@@ -14,7 +14,7 @@ const DEADLINE_COUNT = 5;
 export interface ProgressFigures {
   totalAmount: Centavos;
   interestAmount: Centavos;
-  /** Includes instalments paid before entry, and excludes overpayments. */
+  /** Includes installments paid before entry, and excludes overpayments. */
   paidAmount: Centavos;
   waivedAmount: Centavos;
   remainingAmount: Centavos;

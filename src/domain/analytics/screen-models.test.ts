@@ -61,7 +61,7 @@ describe("buildCalendarMonth", () => {
     ["the due after a skipped one", rent, [buildWaiver(50_000, december), { amount: 50_000 }], "paid", 50_000],
     ["a bill lower than usual", rent, [december, { amount: 42_000 }, buildWaiver(8_000)], "paid", 42_000],
     ["an advance from an ended bill", rent, [buildWaiver(100_000, { id: `${rent.id}-transfer-waiver` })], "paid", 50_000],
-    ["a forgiven instalment", plan, [buildWaiver(300_000)], "waived", 100_000],
+    ["a forgiven installment", plan, [buildWaiver(300_000)], "waived", 100_000],
     ["forgiven interest", loan, [{ ...december, amount: 20_000 }, buildWaiver(5_000)], "waived", 5_000],
   ])("tells payments from waivers for %s", (_title, obligation, rows, status, amount) => {
     const payments = rows.map((row) => buildPayment(obligation, row));
@@ -81,7 +81,7 @@ describe("buildCalendarMonth", () => {
 });
 
 describe("buildProgress", () => {
-  it("counts prior instalments as paid, and a bill for this month only", () => {
+  it("counts prior installments as paid, and a bill for this month only", () => {
     expect(buildProgress(household).categories).toMatchObject([
       { category: "installment", totalAmount: 500_000, paidAmount: 300_000, progress: 0.6 },
       { category: "utility", totalAmount: 100_000, paidAmount: 0, debtCount: 0 },

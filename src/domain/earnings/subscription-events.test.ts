@@ -1,7 +1,10 @@
 import * as fc from "fast-check";
 import { describe, expect, it } from "vitest";
 
-import { arbitraryDeliveries, buildStoreEvents } from "../../../tests/support/earnings-arbitraries";
+import {
+  buildStoreEvents,
+  createDeliveriesArbitrary,
+} from "../../../tests/support/earnings-arbitraries";
 import { DAY_MS } from "./program";
 import { computeActiveUntil, mergeEvents } from "./subscription-events";
 
@@ -22,7 +25,7 @@ describe("subscription events", () => {
     "%j on day %i are active until day %s, in any order and with repeats",
     async (names, day, expectedDay) => {
       await fc.assert(
-        fc.asyncProperty(arbitraryDeliveries(names), async (deliveries) => {
+        fc.asyncProperty(createDeliveriesArbitrary(names), async (deliveries) => {
           const events = deliveries.reduce(
             (stored, name) => mergeEvents(stored, [EVENTS[name]]),
             [],

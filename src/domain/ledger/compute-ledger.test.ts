@@ -90,7 +90,7 @@ describe("ledger invariants", () => {
     );
   });
 
-  it("splits a plan into instalments that sum exactly", async () => {
+  it("splits a plan into installments that sum exactly", async () => {
     await assertProperty(
       fc.integer({ min: 1000, max: 99_999_999_999 }),
       fc.integer({ min: 1, max: 1000 }),

@@ -56,7 +56,7 @@ function allocateDues(
   return { dueRuns, excessAmount };
 }
 
-/** Computes a `one_time` or `installment` debt. A one-time debt is a plan of one instalment. */
+/** Computes a `one_time` or `installment` debt. A one-time debt is a plan of one installment. */
 export function computeDebtBalance(
   terms: LedgerTerms,
   schedule: Schedule | null,

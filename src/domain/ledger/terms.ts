@@ -79,12 +79,12 @@ export function computeInterest(baseAmount: Centavos, ratePct: number): Centavos
   return scaleAmount(baseAmount, Math.round(ratePct * RATE_SCALE), 100 * RATE_SCALE);
 }
 
-/** Returns the number of instalments that were still to pay on entry. */
+/** Returns the number of installments that were still to pay on entry. */
 export function countOpenInstallments(terms: LedgerTerms): number {
   return (terms.installmentCount ?? 1) - (terms.priorInstallmentCount ?? 0);
 }
 
-/** Returns the amount of every instalment but the last, which takes the remainder. */
+/** Returns the amount of every installment but the last, which takes the remainder. */
 export function getRegularInstallment(terms: LedgerTerms): Centavos {
   return Math.floor(terms.startBalance / countOpenInstallments(terms));
 }

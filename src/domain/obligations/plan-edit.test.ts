@@ -60,7 +60,7 @@ describe("an edit", () => {
 
   it.each([
     ["a larger debt", DEBT, { startBalance: 600_000 }, 100_000],
-    ["another instalment", INSTALLMENTS, { startBalance: 550_000, installmentCount: 11 }, 50_000],
+    ["another installment", INSTALLMENTS, { startBalance: 550_000, installmentCount: 11 }, 50_000],
     ["a later end date", { ...BILL, endDate: "2026-10-31" }, { endDate: "2026-11-30" }, 500_000],
   ])("reopens a paid obligation with %s", (_, obligation, changes, remainingAmount) => {
     const rows = buildRows(500_000);
@@ -233,7 +233,7 @@ describe("a new frequency", () => {
     expect(obligation).toMatchObject({ frequency: "yearly", dueDate: "2027-01-15" });
   });
 
-  it("keeps an instalment plan's balance, paid count and next due", () => {
+  it("keeps an installment plan's balance, paid count and next due", () => {
     expect(
       applyEdit(INSTALLMENTS, buildRows(150_000), { frequency: "weekly" }).ledger,
     ).toMatchObject({
@@ -245,7 +245,7 @@ describe("a new frequency", () => {
 });
 
 describe("a new type", () => {
-  it("counts earlier payments as instalments before the stated next due", () => {
+  it("counts earlier payments as installments before the stated next due", () => {
     const changes = {
       type: "installment",
       installmentCount: 5,

@@ -18,7 +18,7 @@ describe("listHistoryEntries", () => {
     ]);
   });
 
-  it("ends with the instalments that were paid before entry", () => {
+  it("ends with the installments that were paid before entry", () => {
     const terms = {
       type: "installment",
       startBalance: 1_279_200,

@@ -22,7 +22,7 @@ interface InterestEntry {
   row: InterestRow & { id: string };
 }
 
-/** The instalments that were paid before the debt was entered. */
+/** The installments that were paid before the debt was entered. */
 interface PriorEntry {
   type: "prior";
   row: { id: string; amount: Centavos; installmentCount: number };

@@ -42,7 +42,7 @@ export abstract class DebtProjection {
   }
 }
 
-/** A one-time debt, card or instalment plan: paying early shortens it and saves nothing. */
+/** A one-time debt, card or installment plan: paying early shortens it and saves nothing. */
 export class FixedDebtProjection extends DebtProjection {
   private readonly dues = listDues(this.item.obligation, this.item.summary.dueRuns, {
     fromDate: this.today,

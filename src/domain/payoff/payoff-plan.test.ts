@@ -105,7 +105,7 @@ describe("payoff plans", () => {
     );
   });
 
-  it("saves time but no interest on a fixed instalment plan", () => {
+  it("saves time but no interest on a fixed installment plan", () => {
     const plans = buildPlans([[phone]], 50_000);
     expect(plans.unchanged).toMatchObject({ debtFreeOn: "2027-08-15", interestAmount: 0 });
     expect(plans.smallest_first).toMatchObject({ debtFreeOn: "2027-04-15", interestAmount: 0 });

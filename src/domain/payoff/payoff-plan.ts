@@ -78,7 +78,7 @@ function computeReleasedAmount(
   const amounts = listDues(obligation, summary.dueRuns, { fromDate: today, limit: 2 }).map(
     (due) => due.amount,
   );
-  // A single due is a lump sum, unless it is the last of a plan of instalments.
+  // A single due is a lump sum, unless it is the last of a plan of installments.
   const isRegular =
     amounts.length === 2 ||
     (amounts.length === 1 &&

@@ -29,7 +29,7 @@ describe("computeTrueCost", () => {
     });
   });
 
-  it("counts the instalments paid before entry", () => {
+  it("counts the installments paid before entry", () => {
     expect(
       computeTrueCost({ ...terms, startBalance: 151_011 * 5, priorInstallmentCount: 4 })
         .monthlyRate,

@@ -42,7 +42,7 @@ describe("possible doubles", () => {
     });
   });
 
-  it("keep the last instalment for alerts when the double pays off the plan", () => {
+  it("keep the last installment for alerts when the double pays off the plan", () => {
     const plan = { ...bill, type: "installment", installmentCount: 2, startBalance: 600_000 };
     expect(summarizeRows(plan, buildRows(300_000, 300_000))).toMatchObject({
       status: "paid",

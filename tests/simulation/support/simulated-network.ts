@@ -34,10 +34,14 @@ export class SimulatedNetwork {
       getUserId,
       isOnline: () => this.isOnline && owner.isAlive,
       subscribeToConnectivity(listener) {
-        const notify = () =>
-          scheduler.scheduleEvent(() => connectivityListeners.has(notify) && listener(), 0, owner);
-        connectivityListeners.add(notify);
-        return () => connectivityListeners.delete(notify);
+        const notifyListeners = () =>
+          scheduler.scheduleEvent(
+            () => connectivityListeners.has(notifyListeners) && listener(),
+            0,
+            owner,
+          );
+        connectivityListeners.add(notifyListeners);
+        return () => connectivityListeners.delete(notifyListeners);
       },
       sendRequest: (handleRequest) => this.sendRequest(owner, handleRequest),
       delayMessage: (callback) => {

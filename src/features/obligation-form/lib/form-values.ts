@@ -28,7 +28,7 @@ export interface FormValues extends Record<TextValueName, string> {
   type: ObligationType;
   category: Category;
   balanceType: "payable" | "receivable";
-  /** Whether `amount` is one instalment or the sum of the open ones. */
+  /** Whether `amount` is one installment or the sum of the open ones. */
   amountMode: "each" | "total";
   ratePeriod: "month" | "year";
   interestBasis: "flat" | "diminishing";
