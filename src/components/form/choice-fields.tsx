@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useCallback } from "react";
 
 import { type FieldValues, useController } from "react-hook-form";
 
@@ -29,10 +29,13 @@ export function ChoiceField<Values extends FieldValues, Output, Value extends st
     field: { value, onChange },
     fieldState,
   } = useController({ control, name });
-  const selectValue = (selectedValue: Value): void => {
-    onChange(selectedValue);
-    onSelect?.(selectedValue);
-  };
+  const selectValue = useCallback(
+    (selectedValue: Value): void => {
+      onChange(selectedValue);
+      onSelect?.(selectedValue);
+    },
+    [onChange, onSelect],
+  );
   return (
     <Field label={label} hint={hint} error={fieldState.error?.message}>
       <PillGroup<Value> label={label} options={options} value={value} onChange={selectValue} />

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, memo } from "react";
 
 import { type FieldValues, useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -26,7 +26,7 @@ interface DateTimeBoxProps
 }
 
 /** A carded date or time picker that is not bound to a form. */
-export function DateTimeBox({
+export const DateTimeBox = memo(function DateTimeBox({
   isClearable,
   isInvalid,
   ...inputProps
@@ -68,7 +68,7 @@ export function DateTimeBox({
       )}
     </Row>
   );
-}
+});
 
 /** A `YYYY-MM-DD` or `HH:mm` value; the empty string means unset. `children` are quick choices. */
 export function DateTimeField<Values extends FieldValues, Output>({

@@ -1,4 +1,11 @@
-import { type ComponentRef, type ReactElement, type ReactNode, type Ref, useState } from "react";
+import {
+  type ComponentRef,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  memo,
+  useState,
+} from "react";
 
 import { TextInput, type TextInputProps, View } from "react-native";
 
@@ -22,7 +29,7 @@ export interface TextBoxProps extends Omit<TextInputProps, "style"> {
 }
 
 /** A carded text input that is not bound to a form. */
-export function TextBox({
+export const TextBox = memo(function TextBox({
   label,
   isInvalid,
   isLarge,
@@ -55,7 +62,7 @@ export function TextBox({
       {!!suffix && <View style={styles.suffix}>{suffix}</View>}
     </InputBody>
   );
-}
+});
 
 export function SearchBox(
   props: Pick<TextBoxProps, "label" | "autoFocus"> & {

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, memo } from "react";
 
 import { View, type ViewProps } from "react-native";
 
@@ -67,8 +67,7 @@ export interface PillGroupProps<Value> {
   role?: "radio" | "tab";
 }
 
-/** A single choice among pills that wrap. */
-export function PillGroup<Value extends string | number>({
+function PillOptions<Value extends string | number>({
   label,
   options,
   value,
@@ -90,6 +89,9 @@ export function PillGroup<Value extends string | number>({
     </PillRow>
   );
 }
+
+/** A single choice among pills that wrap. The cast keeps the type parameter, which `memo` drops. */
+export const PillGroup = memo(PillOptions) as typeof PillOptions;
 
 const styles = StyleSheet.create((theme) => ({
   group: { flexDirection: "row", flexWrap: "wrap", columnGap: theme.spacing.sm },

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from "react";
+import { type ReactElement, memo, useState } from "react";
 
 import { type Control, useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -12,17 +12,18 @@ import { describeMethod } from "@/lib/describe-obligation";
 
 const CUSTOM_OPTION = "custom";
 
-/** One-tap methods and a text box for any other. */
-export function MethodField({
-  control,
-}: {
-  control: Control<PaymentFields, unknown, PaymentValues>;
-}): ReactElement {
+interface MethodChoiceProps {
+  value: string;
+  error: string | undefined;
+  onChange: (value: string) => void;
+}
+
+const MethodChoice = memo(function MethodChoice({
+  value,
+  error,
+  onChange,
+}: MethodChoiceProps): ReactElement {
   const { t } = useTranslation("payments");
-  const {
-    field: { value, onChange },
-    fieldState,
-  } = useController({ control, name: "method" });
   const [isCustom, setIsCustom] = useState(
     value !== "" && !PAYMENT_METHODS.some((method) => method === value),
   );
@@ -37,7 +38,7 @@ export function MethodField({
     { value: CUSTOM_OPTION, label: t("fields.otherMethod") },
   ];
   return (
-    <Field label={t("fields.method")} error={fieldState.error?.message}>
+    <Field label={t("fields.method")} error={error}>
       <PillGroup
         label={t("fields.method")}
         options={options}
@@ -50,9 +51,22 @@ export function MethodField({
           placeholder={t("fields.customMethodPlaceholder")}
           value={value}
           onChangeText={onChange}
-          isInvalid={fieldState.invalid}
+          isInvalid={error !== undefined}
         />
       )}
     </Field>
   );
+});
+
+/** One-tap methods and a text box for any other. */
+export function MethodField({
+  control,
+}: {
+  control: Control<PaymentFields, unknown, PaymentValues>;
+}): ReactElement {
+  const {
+    field: { value, onChange },
+    fieldState,
+  } = useController({ control, name: "method" });
+  return <MethodChoice value={value} error={fieldState.error?.message} onChange={onChange} />;
 }
