@@ -1,4 +1,4 @@
-import { useEffect } from "react";
+import { useDeferredValue, useEffect } from "react";
 
 import { useIsFocused } from "expo-router";
 
@@ -16,9 +16,13 @@ export const EARNINGS_QUERY_KEY = ["earnings"];
  * to the foreground, a notice arrives, or the connection drops or returns.
  */
 function useServerQuery<Data>(options: UseQueryOptions<Data>): UseQueryResult<Data> {
-  const isFocused = useIsFocused();
-  // A preloaded tab must not read from the server before it is opened.
-  const query = useQuery({ ...options, enabled: isFocused });
+  // Deferred, so that the screen paints before its requests start.
+  const isFocused = useDeferredValue(useIsFocused());
+  // A preloaded tab reads nothing until it is opened. It then stays enabled, since each enabling fetches.
+  const query = useQuery({
+    ...options,
+    enabled: ({ state }) => isFocused || state.data !== undefined,
+  });
   const isOffline = useSyncStatus() === "offline";
   const inbox = useAccountState((state) => state.inbox);
   const { deviceEvents } = useAccount().services;
