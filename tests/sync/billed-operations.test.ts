@@ -145,7 +145,13 @@ describe("reopening an unchanged medium account", () => {
   });
 
   it("needs only composite indexes that firestore.indexes.json declares", async () => {
-    await relaunchApp();
+    // The first launch stores the cursors of the shared receipts, and the second resumes from them.
+    for (let launchIndex = 0; launchIndex < 2; launchIndex++) {
+      const { account, closeApp } = await relaunchApp();
+      account.sync.followReceipts();
+      expect(await account.sync.syncNow(WAIT_OPTIONS.timeout)).toBe(true);
+      await closeApp();
+    }
     const isCursorIndex = ({ fields }) => fields.some(({ fieldPath }) => fieldPath === "syncedAt");
     const neededIndexes = (await listNeededIndexes()).filter(isCursorIndex);
     expect(new Set(neededIndexes)).toEqual(new Set(indexes.filter(isCursorIndex)));
