@@ -80,6 +80,8 @@ async function shareUtilities(ownerPage, partnerPage, partnerEmail) {
   for (const name of ["Water", "Internet"]) await ownerPage.getByRole("checkbox", { name }).click();
   await submitInvite(ownerPage, partnerEmail, "Payer");
   await expect(getShareRows(ownerPage)).toContainText("Pending");
+  // The share can arrive before the reply that clears the form; until then, Close asks to discard.
+  await expect(ownerPage.getByLabel("Their email")).toHaveValue("");
   await getButton(ownerPage, "Close").click();
   await getButton(ownerPage, "Back").click();
 
