@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { DAY_MS } from "@/domain/earnings/program";
+import { DAY_MS } from "@/domain/calendar-date";
 import { subscriptionEventSchema } from "@/domain/earnings/subscription-events";
 
 import type { ReceiptVerifier } from "../../functions/src/earnings/receipt-verifier";

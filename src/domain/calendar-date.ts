@@ -11,7 +11,7 @@ export type LocalDateTime = string;
 
 // Calendar arithmetic runs once per due in the ledger, so it works on integers and allocates no
 // local Date objects; it is therefore also independent of the time zone.
-const MILLISECONDS_PER_DAY = 86_400_000;
+export const DAY_MS = 86_400_000;
 const MONTH_LENGTHS = [31, 28, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];
 const DATE_SEGMENTS = Array.from(
   { length: 32 },
@@ -76,11 +76,11 @@ export function addMonths(date: CalendarDate, monthCount: number): CalendarDate 
 
 /** Returns the number of days from 1970-01-01 to `date`. */
 export function toEpochDay(date: CalendarDate): number {
-  return Date.parse(date) / MILLISECONDS_PER_DAY;
+  return Date.parse(date) / DAY_MS;
 }
 
 export function fromEpochDay(epochDay: number): CalendarDate {
-  return new Date(epochDay * MILLISECONDS_PER_DAY).toISOString().slice(0, 10);
+  return new Date(epochDay * DAY_MS).toISOString().slice(0, 10);
 }
 
 export function addDays(date: CalendarDate, dayCount: number): CalendarDate {

@@ -1,7 +1,9 @@
+import { DAY_MS } from "@/domain/calendar-date";
+
 const PROBE_INTERVAL_MS = 1_000;
 /** Hermes caches 32 time ranges, and merges instants up to 19 days apart into one range. */
 const PROBE_COUNT = 64;
-const PROBE_SPACING_MS = 45 * 86_400_000;
+const PROBE_SPACING_MS = 45 * DAY_MS;
 
 /**
  * Hermes caches UTC offsets, and React Native does not reset that cache when the time zone changes.

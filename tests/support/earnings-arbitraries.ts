@@ -1,8 +1,8 @@
 import * as fc from "fast-check";
 import { expect } from "vitest";
 
+import { DAY_MS } from "@/domain/calendar-date";
 import { computeBalances } from "@/domain/earnings/balances";
-import { DAY_MS } from "@/domain/earnings/program";
 
 /** Returns the store's events for a subscription whose 30-day periods begin at `startTime`. */
 export function buildStoreEvents(startTime) {

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 
+import { DAY_MS } from "@/domain/calendar-date";
 import { computeBalances } from "@/domain/earnings/balances";
-import { DAY_MS } from "@/domain/earnings/program";
 
 import { FAKE_RECEIPT_PREFIX, FAKE_SIGNATURE_HEADER } from "../../dev/billing/fake-store";
 import { FakePushGateway } from "../../dev/functions/fake-push-gateway";

@@ -1,4 +1,4 @@
-import type { CollectionReference, Firestore } from "firebase-admin/firestore";
+import type { CollectionReference, Firestore, Transaction } from "firebase-admin/firestore";
 
 /**
  * `deletedAccounts/{uid}` holds `{ deletedAt, isSweepPending }` and is never removed. While it exists,
@@ -8,6 +8,12 @@ export function getTombstones(firestore: Firestore): CollectionReference {
   return firestore.collection("deletedAccounts");
 }
 
-export async function isAccountDeleted(firestore: Firestore, userId: string): Promise<boolean> {
-  return (await getTombstones(firestore).doc(userId).get()).exists;
+/** With `transaction`, the read conflicts with a deletion that starts before that transaction commits. */
+export async function isAccountDeleted(
+  firestore: Firestore,
+  userId: string,
+  transaction?: Transaction,
+): Promise<boolean> {
+  const tombstone = getTombstones(firestore).doc(userId);
+  return (await (transaction ? transaction.get(tombstone) : tombstone.get())).exists;
 }

@@ -4,6 +4,7 @@ import { buildBackup } from "@/domain/backup/build-backup";
 import { BACKUP_COLLECTION, buildPendingBackup } from "@/domain/backup/cloud-backup";
 import { splitIntoChunks } from "@/domain/byte-chunks";
 
+import { isAccountDeleted } from "../account/tombstones";
 import type { FunctionDependencies } from "../dependencies";
 import { stampSyncedAt } from "../stamp-synced-at";
 import { computeChecksum } from "./compute-checksum";
@@ -35,8 +36,8 @@ export async function createAutomaticBackup(
       .doc(String(index))
       .set({ data: Buffer.from(chunk).toString("base64") });
 
-  const isAccountDeleted = (await firestore.doc(`deletedAccounts/${userId}`).get()).exists;
-  await (isAccountDeleted ? deleteBackup(reference) : publishBackup(dependencies, backup));
+  const isDeleted = await isAccountDeleted(firestore, userId);
+  await (isDeleted ? deleteBackup(reference) : publishBackup(dependencies, backup));
 }
 
 /** Backs up every Premium account. One failure does not stop the others, but fails the run. */

@@ -1,7 +1,8 @@
 import type { Transaction } from "firebase-admin/firestore";
 
+import { DAY_MS } from "@/domain/calendar-date";
 import { createCommission, isRefundedBeforeRelease } from "@/domain/earnings/commissions";
-import { DAY_MS, PROGRAM_TERMS } from "@/domain/earnings/program";
+import { PROGRAM_TERMS } from "@/domain/earnings/program";
 import { type Commission, type Referral, commissionSchema } from "@/domain/earnings/records";
 import type { SubscriptionEvent } from "@/domain/earnings/subscription-events";
 

@@ -66,15 +66,6 @@ export async function updateEarnings(
   return commissions;
 }
 
-/** Reading the marker in `transaction` serialises it with the deletion of the account. */
-export async function isAccountDeleted(
-  firestore: Firestore,
-  transaction: Transaction,
-  userId: string,
-): Promise<boolean> {
-  return (await transaction.get(firestore.doc(`deletedAccounts/${userId}`))).exists;
-}
-
 /** Applies `voidCommission` with the referrer's balance, which only a released commission needs. */
 export async function planVoid(
   firestore: Firestore,

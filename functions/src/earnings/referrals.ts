@@ -8,10 +8,10 @@ import { PROGRAM_TERMS } from "@/domain/earnings/program";
 import type { Referral } from "@/domain/earnings/records";
 import { generateReferralCode } from "@/domain/earnings/referral-code";
 
+import { isAccountDeleted } from "../account/tombstones";
 import type { CallableHandler } from "../create-callable";
 import type { FunctionDependencies } from "../dependencies";
 import { stampSyncedAt } from "../stamp-synced-at";
-import { isAccountDeleted } from "./documents";
 
 /** Returns the empty document that bars a deleted account's `email` from a second referral. */
 export function locateReferredEmail(firestore: Firestore, email: string): DocumentReference {
@@ -25,7 +25,7 @@ export function ensureReferralCode(
   generateCode = (): string => generateReferralCode(randomInt),
 ): Promise<string> {
   return firestore.runTransaction(async (transaction) => {
-    if (await isAccountDeleted(firestore, transaction, userId))
+    if (await isAccountDeleted(firestore, userId, transaction))
       throw new CallableError("unauthenticated");
     const user = await transaction.get(firestore.doc(`users/${userId}`));
     const existingCode: string | undefined = user.get("referralCode");
@@ -49,7 +49,7 @@ export const applyReferral: CallableHandler<typeof applyReferralContract> = asyn
   const { email, metadata } = await auth.getUser(userId);
   const signedUpAt = Date.parse(metadata.creationTime);
   await firestore.runTransaction(async (transaction) => {
-    if (await isAccountDeleted(firestore, transaction, userId))
+    if (await isAccountDeleted(firestore, userId, transaction))
       throw new CallableError("unauthenticated");
     // Only this server-side document connects the referral to the referred user.
     const link = await transaction.get(firestore.doc(`referredUsers/${userId}`));

@@ -5,8 +5,9 @@ import { computeBalances } from "@/domain/earnings/balances";
 import { findPayoutRefusal, type requestPayoutContract } from "@/domain/earnings/payouts";
 import type { Payout } from "@/domain/earnings/records";
 
+import { isAccountDeleted } from "../account/tombstones";
 import type { CallableHandler } from "../create-callable";
-import { isAccountDeleted, readEarnings } from "./documents";
+import { readEarnings } from "./documents";
 
 /** Opens a payout. A repeat of a successful request returns the payout that it opened. */
 export const requestPayout: CallableHandler<typeof requestPayoutContract> = (
@@ -15,7 +16,7 @@ export const requestPayout: CallableHandler<typeof requestPayoutContract> = (
   request,
 ) =>
   firestore.runTransaction(async (transaction) => {
-    if (await isAccountDeleted(firestore, transaction, userId))
+    if (await isAccountDeleted(firestore, userId, transaction))
       throw new CallableError("unauthenticated");
     const earnings = await readEarnings(firestore, transaction, userId);
     const storedPayout = earnings.payouts.find(({ id }) => id === request.id);

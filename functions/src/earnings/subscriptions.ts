@@ -17,9 +17,10 @@ import {
   subscriptionEventSchema,
 } from "@/domain/earnings/subscription-events";
 
+import { isAccountDeleted } from "../account/tombstones";
 import { stampSyncedAt } from "../stamp-synced-at";
 import { type SubscriptionDependencies, reconcileCommission } from "./conversion";
-import { isAccountDeleted, readDocument } from "./documents";
+import { readDocument } from "./documents";
 import type { StoreNotification, SubscriptionUpdate } from "./receipt-verifier";
 
 const subscriptionSchema = z.object({
@@ -64,7 +65,7 @@ async function planEntitlement(
   reference: DocumentReference,
   { userId, activeUntil }: Subscription,
 ): Promise<{ isPremium: boolean; writeProfile?: () => void }> {
-  if (!userId || (await isAccountDeleted(firestore, transaction, userId)))
+  if (!userId || (await isAccountDeleted(firestore, userId, transaction)))
     return { isPremium: false };
   const currentTime = getCurrentTime();
   const user = await transaction.get(firestore.doc(`users/${userId}`));
@@ -98,7 +99,7 @@ export function reconcileSubscription(
     let claimantReferral: Referral | undefined;
     if (claimantId && claimantId !== stored.userId) {
       if (stored.userId) throw new CallableError("receipt_claimed");
-      if (await isAccountDeleted(firestore, transaction, claimantId))
+      if (await isAccountDeleted(firestore, claimantId, transaction))
         throw new CallableError("unauthenticated");
       const link = await transaction.get(firestore.doc(`referredUsers/${claimantId}`));
       claimantReferral = await readReferral(firestore, transaction, link.get("referralId"));

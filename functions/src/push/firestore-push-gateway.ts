@@ -1,9 +1,11 @@
 import { type Firestore, GrpcStatus, Timestamp } from "firebase-admin/firestore";
 
+import { DAY_MS } from "@/domain/calendar-date";
+
 import type { PushGateway } from "./push-gateway";
 
 /** The lifetime of an unrenewed registration, an unread message and a delivery record. */
-const RETENTION_MS = 90 * 86_400_000;
+const RETENTION_MS = 90 * DAY_MS;
 
 /** Delivers through the `pushMessages` queue of each registered device. */
 export function createFirestorePushGateway(

@@ -1,10 +1,11 @@
+import { DAY_MS } from "@/domain/calendar-date";
 import type { CalendarDate } from "@/domain/calendar-date";
 import { compareStrings } from "@/domain/compare-strings";
 import { groupBy } from "@/domain/group-by";
 import type { Centavos } from "@/domain/money";
 
 import { computeBalances, sumByStatus } from "./balances";
-import { DAY_MS, PROGRAM_TERMS, toPhilippineDateTime } from "./program";
+import { PROGRAM_TERMS, toPhilippineDateTime } from "./program";
 import type { Commission, Earnings, Referral } from "./records";
 import type { SubscriptionEvent } from "./subscription-events";
 

@@ -1,4 +1,4 @@
-export const DAY_MS = 86_400_000;
+import { DAY_MS } from "@/domain/calendar-date";
 
 /** The fixed terms of the referral program. The commission's amount is a deploy parameter. */
 export const PROGRAM_TERMS = {

@@ -1,11 +1,12 @@
 import * as fc from "fast-check";
 import { describe, expect, it } from "vitest";
 
+import { DAY_MS } from "@/domain/calendar-date";
+
 import {
   buildStoreEvents,
   createDeliveriesArbitrary,
 } from "../../../tests/support/earnings-arbitraries";
-import { DAY_MS } from "./program";
 import { computeActiveUntil, mergeEvents } from "./subscription-events";
 
 const EVENTS = buildStoreEvents(0);

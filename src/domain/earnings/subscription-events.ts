@@ -1,8 +1,7 @@
 import { z } from "zod";
 
+import { DAY_MS } from "@/domain/calendar-date";
 import { timestampSchema } from "@/domain/schemas/fields";
-
-import { DAY_MS } from "./program";
 
 /** Without an `expiry` event, Premium outlasts its period by this long, since a renewal may come late. */
 const RENEWAL_GRACE_MS = 3 * DAY_MS;
