@@ -383,7 +383,7 @@ service cloud.firestore {
           && data.status == 'uploading'
           && data.format == 'siloy-backup'
           && isInteger(data.version, 1, 1000)
-          && isInteger(data.sizeBytes, 1, 67108864)
+          && isInteger(data.sizeBytes, 1, 75497472)
           && isInteger(data.chunkCount * 716800 - data.sizeBytes, 0, 716799)
           && data.checksum.matches('[0-9a-f]{64}')
           && isUnsigned(data.obligationCount);

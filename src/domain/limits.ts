@@ -20,5 +20,7 @@ export const LIMITS = {
   receiptPixels: 1_600,
   csvBytes: 5 * MEBIBYTE,
   backupJsonBytes: 64 * MEBIBYTE,
+  /** The room beyond `backupJsonBytes` for what restores add to records; see `records-size.ts`. */
+  restoreMarkBytes: 8 * MEBIBYTE,
   backupUnpackedBytes: 500 * MEBIBYTE,
 } as const;

@@ -7,6 +7,7 @@ import { describe, expect, it, vi } from "vitest";
 import { COLLECTION_SCHEMAS } from "@/data/store/tables";
 import { readArchive, writeArchive } from "@/domain/backup/backup-archive";
 import { BackupError } from "@/domain/backup/backup-error";
+import { MAXIMUM_RECORDS_BYTES } from "@/domain/backup/records-size";
 import { LIMITS } from "@/domain/limits";
 
 import { openMemoryArchive } from "../../../dev/browser/memory-archive";
@@ -148,7 +149,8 @@ describe("refusals", () => {
   ])("refuses an oversized %s as %s without extracting it", async (path, code, expectedPaths) => {
     const archive = openMemoryArchive(FIXTURE);
     const entries = await archive.listEntries();
-    entries.find((entry) => entry.path === path).sizeBytes = LIMITS[code] + 1;
+    const maximumBytes = code === "backupJsonBytes" ? MAXIMUM_RECORDS_BYTES : LIMITS[code];
+    entries.find((entry) => entry.path === path).sizeBytes = maximumBytes + 1;
     vi.spyOn(archive, "listEntries").mockResolvedValue(entries);
     const extractPath = vi.spyOn(archive, "extractPath");
 

@@ -3,6 +3,7 @@ import type { Receipt } from "@/domain/schemas/receipt";
 import { BackupError, assertWithinLimit } from "./backup-error";
 import type { Backup, ComputeChecksum, SerializedBackup } from "./backup-format";
 import { parseJsonBytes, parseManifest, readBackup } from "./read-backup";
+import { assertReadableSize } from "./records-size";
 
 const MANIFEST_PATH = "manifest.json";
 const RECORDS_PATH = "records.json";
@@ -105,7 +106,7 @@ export async function readArchive(
   };
   const extractJson = async (path: string): Promise<Uint8Array> => {
     const entry = getEntry(path);
-    assertWithinLimit("backupJsonBytes", entry.sizeBytes);
+    assertReadableSize(entry.sizeBytes);
     await archive.extractPath(entry.path).catch(throwUnreadable);
     return archive.readEntry(entry).catch(throwUnreadable);
   };

@@ -15,6 +15,7 @@ import {
   type ComputeChecksum,
   type SerializedBackup,
 } from "./backup-format";
+import { assertWritableSize } from "./records-size";
 
 const ABSENT_SERVER_FIELDS = Object.fromEntries(
   Object.keys(obligationServerShape).map((field) => [field, undefined]),
@@ -66,8 +67,9 @@ export async function buildBackup(
   const records = selectRecords(account);
   assertWithinLimit("obligationCount", records.obligations.length);
   assertWithinLimit("ledgerRowCount", records.payments.length);
-  const recordBytes = new TextEncoder().encode(JSON.stringify(records));
-  assertWithinLimit("backupJsonBytes", recordBytes.length);
+  const json = JSON.stringify(records);
+  const recordBytes = new TextEncoder().encode(json);
+  assertWritableSize(json, recordBytes.length);
   return {
     manifest: {
       format: BACKUP_FORMAT,

@@ -19,6 +19,7 @@ import {
   type SerializedBackup,
   backupManifestSchema,
 } from "./backup-format";
+import { assertReadableSize } from "./records-size";
 
 /** The fields that every version of the manifest has. */
 const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.number() });
@@ -47,7 +48,7 @@ export function parseManifest(value: unknown, userId: string): BackupManifest {
   if (header.version > BACKUP_VERSION) throw new BackupError("newer_format");
   const manifest = parseValue(value, backupManifestSchema);
   if (manifest.userId !== userId) throw new BackupError("other_user");
-  assertWithinLimit("backupJsonBytes", manifest.sizeBytes);
+  assertReadableSize(manifest.sizeBytes);
   return manifest;
 }
 

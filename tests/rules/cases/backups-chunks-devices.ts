@@ -1,3 +1,4 @@
+import { MAXIMUM_RECORDS_BYTES } from "@/domain/backup/records-size";
 import { countChunks } from "@/domain/byte-chunks";
 import { LIMITS } from "@/domain/limits";
 
@@ -18,7 +19,7 @@ const { allowWrite, denyWrite } = defineWrites("backups", FULL_RECORDS.backups, 
 
 export const BACKUP_CASES: RulesCase[] = [
   ...[
-    ...[1, LIMITS.chunkBytes, LIMITS.backupJsonBytes].map(buildSizeFields),
+    ...[1, LIMITS.chunkBytes, MAXIMUM_RECORDS_BYTES].map(buildSizeFields),
     { obligationCount: 0 },
     // Two offline devices can together take an account past the limit.
     { obligationCount: LIMITS.obligationCount + 1 },
@@ -30,7 +31,7 @@ export const BACKUP_CASES: RulesCase[] = [
     { format: "other" },
     { version: 0 },
     { version: "1" },
-    ...[0, LIMITS.backupJsonBytes + 1].map(buildSizeFields),
+    ...[0, MAXIMUM_RECORDS_BYTES + 1].map(buildSizeFields),
     { chunkCount: 1 },
     { chunkCount: 1.5 },
     { sizeBytes: LIMITS.chunkBytes, chunkCount: 2 },
