@@ -23,6 +23,7 @@ export function createReceiptWriter(
   const unavailableSources = new Set<Receipt>();
 
   async function listUnwritten(copies: readonly ReceiptCopy[]): Promise<ReceiptCopy[]> {
+    if (copies.length === 0) return [];
     const paths = new Set((await files.listFiles(directory)).map((name) => `${directory}/${name}`));
     return copies.filter(({ receipt }) => !paths.has(getReceiptPath(userId, receipt.id)));
   }

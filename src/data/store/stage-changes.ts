@@ -1,5 +1,6 @@
 import { AccountLimitError, RecordUnavailableError } from "@/domain/account-errors";
 import { LIMITS } from "@/domain/limits";
+import { compileForBatch } from "@/domain/schemas/compile-schema";
 import type { Draft } from "@/domain/schemas/fields";
 import type { CoreServices } from "@/services/core-services";
 
@@ -28,6 +29,7 @@ interface CommitStamp {
 function stageEdit(
   batch: WriteBatch,
   collection: MutableCollection,
+  schema: (typeof COLLECTION_SCHEMAS)[MutableCollection],
   draft: Draft<MutableRecord> & { deleted?: boolean },
   stamp: CommitStamp,
 ): void {
@@ -38,9 +40,7 @@ function stageEdit(
   const updatedAt = Math.max(stamp.currentTime, (previous?.updatedAt ?? 0) + 1);
   const restoredAt = stamp.isRestore ? updatedAt : previous?.restoredAt;
   const revision = { ...draft, updatedAt, restoredAt, revisionId: stamp.revisionId };
-  const record = COLLECTION_SCHEMAS[collection].parse(
-    copyServerFields(collection, revision, previous),
-  );
+  const record = schema.parse(copyServerFields(collection, revision, previous));
   batch.putRecord(collection, record);
   enqueueUpload(batch, collection, record, previous ? { previous } : stamp);
 }
@@ -63,8 +63,9 @@ async function stageAppends(
   batch.database.assertUndamaged(obligationIds);
 
   const newDrafts = drafts.filter((draft) => !batch.database.findStoredRecord(collection, draft));
+  const schema = compileForBatch(COLLECTION_SCHEMAS[collection], newDrafts.length);
   newDrafts.forEach((draft) => {
-    const record = changes.isRestore ? draft : COLLECTION_SCHEMAS[collection].parse(draft);
+    const record = changes.isRestore ? draft : schema.parse(draft);
     batch.putRecord(collection, record);
     enqueueUpload(batch, collection, record);
   });
@@ -112,8 +113,11 @@ export async function stageChanges(
     isRestore: changes.isRestore === true,
     origin: changes.hasDerivedIds ? "derived" : undefined,
   };
-  for (const collection of MUTABLE_COLLECTIONS)
-    changes[collection]?.forEach((draft) => stageEdit(batch, collection, draft, stamp));
+  for (const collection of MUTABLE_COLLECTIONS) {
+    const drafts = changes[collection] ?? [];
+    const schema = compileForBatch(COLLECTION_SCHEMAS[collection], drafts.length);
+    drafts.forEach((draft) => stageEdit(batch, collection, schema, draft, stamp));
+  }
   assertWithinLimits(state, changes, await stageAppends(batch, "payments", changes));
   await stageAppends(batch, "receipts", changes);
   for (const table of DEVICE_TABLES) {

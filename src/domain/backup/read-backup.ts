@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { budgetEntrySchema } from "@/domain/schemas/budget-entry";
+import { compileForBatch } from "@/domain/schemas/compile-schema";
 import { idSchema } from "@/domain/schemas/fields";
 import { obligationSchema } from "@/domain/schemas/obligation";
 import { paymentSchema } from "@/domain/schemas/payment";
@@ -24,8 +25,18 @@ import { assertReadableSize } from "./records-size";
 /** The fields that every version of the manifest has. */
 const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.number() });
 
-/** Rows dominate the validation time. Compiled on first use, so that launch does not pay for it. */
-let compiledPaymentSchema: typeof paymentSchema | undefined;
+/** Unlike `z.array`, this lets the reader check the counts first and stop at the first invalid element. */
+const listSchema = z.custom<unknown[]>(Array.isArray);
+
+const recordListsSchema = z.object({
+  preferences: preferencesSchema,
+  obligations: listSchema,
+  payments: listSchema,
+  receipts: listSchema,
+  reminders: listSchema,
+  budgetEntries: listSchema,
+  sharedObligationIds: listSchema,
+});
 
 export function parseJsonBytes(bytes: Uint8Array): unknown {
   try {
@@ -52,32 +63,23 @@ export function parseManifest(value: unknown, userId: string): BackupManifest {
   return manifest;
 }
 
+function parseList<Value>(values: readonly unknown[], schema: z.ZodType<Value>): Value[] {
+  const batchSchema = compileForBatch(schema, values.length);
+  return values.map((value) => parseValue(value, batchSchema));
+}
+
 function parseRecords(value: unknown): BackupRecords {
-  // Unlike `z.array`, this checks the counts first and stops at the first invalid element.
-  const listSchema = z.custom<unknown[]>(Array.isArray);
-  const lists = parseValue(
-    value,
-    z.object({
-      preferences: preferencesSchema,
-      obligations: listSchema,
-      payments: listSchema,
-      receipts: listSchema,
-      reminders: listSchema,
-      budgetEntries: listSchema,
-      sharedObligationIds: listSchema,
-    }),
-  );
+  const lists = parseValue(value, recordListsSchema);
   assertWithinLimit("obligationCount", lists.obligations.length);
   assertWithinLimit("ledgerRowCount", lists.payments.length);
-  const rowSchema = (compiledPaymentSchema ??= z.compile(paymentSchema));
   return {
     preferences: lists.preferences,
-    obligations: lists.obligations.map((record) => parseValue(record, obligationSchema)),
-    payments: lists.payments.map((record) => parseValue(record, rowSchema)),
-    receipts: lists.receipts.map((record) => parseValue(record, receiptSchema)),
-    reminders: lists.reminders.map((record) => parseValue(record, reminderSchema)),
-    budgetEntries: lists.budgetEntries.map((record) => parseValue(record, budgetEntrySchema)),
-    sharedObligationIds: lists.sharedObligationIds.map((id) => parseValue(id, idSchema)),
+    obligations: parseList(lists.obligations, obligationSchema),
+    payments: parseList(lists.payments, paymentSchema),
+    receipts: parseList(lists.receipts, receiptSchema),
+    reminders: parseList(lists.reminders, reminderSchema),
+    budgetEntries: parseList(lists.budgetEntries, budgetEntrySchema),
+    sharedObligationIds: parseList(lists.sharedObligationIds, idSchema),
   };
 }
 

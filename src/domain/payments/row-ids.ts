@@ -7,7 +7,7 @@ const CORRECTION_SUFFIX = /_c(\d+)$/;
 
 /** Returns the id of the first row in the chain of corrections that `rowId` belongs to. */
 export function getOriginalRowId(rowId: string): string {
-  return rowId.replace(CORRECTION_SUFFIX, "");
+  return rowId.includes("_c") ? rowId.replace(CORRECTION_SUFFIX, "") : rowId;
 }
 
 /** Returns the id of the row that corrects `rowId`. */

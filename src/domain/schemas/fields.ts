@@ -2,20 +2,26 @@ import { z } from "zod";
 
 import { LIMITS } from "@/domain/limits";
 
-export const idSchema = z.string().regex(new RegExp(`^[\\w-]{1,${LIMITS.idLength}}$`));
+function isSupportedDate(date: string): boolean {
+  return date >= LIMITS.firstDate && date <= LIMITS.lastDate;
+}
+
+// The length is a separate check, because a counted quantifier makes the pattern three times slower.
+export const idSchema = z
+  .string()
+  .max(LIMITS.idLength, { abort: true })
+  .regex(/^[\w-]+$/);
 export const amountSchema = z.int().min(1).max(LIMITS.amountCentavos);
 export const nameSchema = z.string().min(1).max(LIMITS.nameLength);
 export const notesSchema = z.string().max(LIMITS.notesLength);
 /** Milliseconds since the Unix epoch. */
 export const timestampSchema = z.int().min(0);
-export const calendarDateSchema = z.iso
-  .date()
-  .refine((date) => date >= LIMITS.firstDate && date <= LIMITS.lastDate);
+export const calendarDateSchema = z.iso.date().refine(isSupportedDate);
 export const timeOfDaySchema = z.iso.time({ precision: -1 });
 export const localDateTimeSchema = z.iso
   .datetime({ local: true, precision: -1 })
   .length(16)
-  .refine((dateTime) => calendarDateSchema.safeParse(dateTime.slice(0, 10)).success);
+  .refine((dateTime) => isSupportedDate(dateTime.slice(0, 10)));
 
 /** Fields that the account store stamps on each edit of a mutable record. */
 export const revisionShape = {
