@@ -28,11 +28,20 @@ const mutationSchema = z.object({
 
 export const journalEntrySchema = z.array(mutationSchema);
 
+/** Accepts the same JSON as `z.record(z.string(), z.number())`, without a parse per shard at launch. */
+const generationsSchema = z.custom<Record<string, number>>(
+  (value) =>
+    typeof value === "object" &&
+    value !== null &&
+    !Array.isArray(value) &&
+    Object.values(value).every(Number.isFinite),
+);
+
 export const manifestSchema = z.object({
   /** Journal entries up to this sequence number are contained in the shards. */
   journalSequence: z.int(),
   /** The generation in force of each shard. */
-  generations: z.record(z.string(), z.number()),
+  generations: generationsSchema,
   /** Shards whose content was lost and has not been recovered yet. */
   damagedShards: z.array(z.string()),
   /** Keys of unreadable values, which garbage collection keeps. */

@@ -30,7 +30,8 @@ interface BirdFacts {
   /** The obligation with the earliest unpaid due. */
   firstItem: ObligationItem | undefined;
   overdueItems: readonly ObligationItem[];
-  shortfall: { payday: CalendarDate; amount: Centavos } | null;
+  /** Called only when nothing is more urgent, since it examines the dues of every obligation. */
+  findShortfall: () => { payday: CalendarDate; amount: Centavos } | null;
   /** Null when no income is recorded. */
   freeToSpendAmount: Centavos | null;
   owedAmount: Centavos;
@@ -41,7 +42,7 @@ export function selectBirdLine({
   today,
   firstItem,
   overdueItems,
-  shortfall,
+  findShortfall,
   freeToSpendAmount,
   owedAmount,
 }: BirdFacts): BirdLine {
@@ -56,6 +57,7 @@ export function selectBirdLine({
       : { kind: "severalOverdue", name: due.name, amount, count: overdueItems.length };
   }
   if (due?.date === today) return { kind: "dueToday", ...due };
+  const shortfall = findShortfall();
   if (shortfall) return { kind: "shortfall", amount: shortfall.amount, date: shortfall.payday };
   if (freeToSpendAmount !== null && freeToSpendAmount < 0)
     return { kind: "overBudget", amount: -freeToSpendAmount };

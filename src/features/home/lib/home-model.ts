@@ -42,7 +42,7 @@ export function buildHomeModel({ items, budgetEntries, userId, today }: AccountV
     today,
     firstItem: nextDueItems[0],
     overdueItems: dueItems.filter(({ summary }) => summary.overdueAmount > 0),
-    shortfall: findShortfall(items, budgetEntries, userId, today),
+    findShortfall: () => findShortfall(items, budgetEntries, userId, today),
     freeToSpendAmount: budget.incomeAmount > 0 ? budget.freeToSpendAmount : null,
     owedAmount: totals.owedAmount,
   });
