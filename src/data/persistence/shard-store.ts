@@ -26,8 +26,11 @@ import {
 /** The name under which a lost manifest or journal entry is reported as damage. */
 export const COMMIT_LOG = "commitLog";
 
-/** A commit with more records bypasses the journal, so that they are serialised once. */
-const MAXIMUM_JOURNAL_RECORD_COUNT = 400;
+/**
+ * About as many records as fit one value, at 500 characters each. A commit with more bypasses the
+ * journal, so that they are serialised once.
+ */
+const MAXIMUM_JOURNAL_RECORD_COUNT = MAXIMUM_VALUE_LENGTH / 500;
 
 type ShardContent = Map<string, StoredRecord>;
 
