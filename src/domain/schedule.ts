@@ -80,6 +80,7 @@ export function findIndexOnOrAfter(schedule: Schedule, date: CalendarDate): numb
 
 /** Returns the count of dates on or before `date`. */
 export function countDatesThrough(schedule: Schedule, date: CalendarDate): number {
-  const index = findIndexOnOrAfter(schedule, date);
-  return schedule.getDate(index) === date ? index + 1 : index;
+  let index = Math.max(0, schedule.estimateIndex(date));
+  while (schedule.getDate(index) <= date) index++;
+  return index;
 }

@@ -11,5 +11,9 @@ export function normalizeText(text: string): string {
 /** Returns a test of whether normalised text contains every word of `query`. */
 export function createTextMatcher(query: string): (normalizedText: string) => boolean {
   const words = normalizeText(query).split(" ");
-  return (normalizedText) => words.every((word) => normalizedText.includes(word));
+  return (normalizedText) => {
+    for (let index = 0; index < words.length; index++)
+      if (!normalizedText.includes(words[index]!)) return false;
+    return true;
+  };
 }

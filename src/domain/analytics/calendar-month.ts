@@ -48,20 +48,29 @@ export function listDayMarkers(
   return markers;
 }
 
+/** Returns, by due index, the part of each due of `item` that was covered without being paid. */
+function listWaivedAmounts(
+  { obligation, summary }: ObligationItem,
+  getHistory: HistoryLookup,
+): (Centavos | undefined)[] {
+  const { payments } = getHistory(obligation.id);
+  if (!payments.some((row) => row.kind === "waiver")) return [];
+  // The waiver that a successor starts with is money that was paid in advance on the ended bill.
+  const advanceId = getTransferId(obligation.id, "waiver");
+  const rows = listEffectiveRows(payments).map((row) =>
+    row.id === advanceId ? { ...row, kind: "payment" as const } : row,
+  );
+  return computeWaivedAmounts(obligation, summary.dueRuns, rows);
+}
+
 function listDueEntries(
   item: ObligationItem,
   getHistory: HistoryLookup,
   filter: DueFilter,
 ): DueEntry[] {
-  const { obligation, summary } = item;
-  const dues = listDues(obligation, summary.dueRuns, filter);
+  const dues = listDues(item.obligation, item.summary.dueRuns, filter);
   const hasCoveredDue = dues.some((due) => due.unpaidAmount === 0);
-  // The waiver that a successor starts with is money that was paid in advance on the ended bill.
-  const advanceId = getTransferId(obligation.id, "waiver");
-  const rows = listEffectiveRows(hasCoveredDue ? getHistory(obligation.id).payments : []).map(
-    (row) => (row.id === advanceId ? { ...row, kind: "payment" as const } : row),
-  );
-  const waivedAmounts = computeWaivedAmounts(obligation, summary.dueRuns, rows);
+  const waivedAmounts = hasCoveredDue ? listWaivedAmounts(item, getHistory) : [];
   return dues.map(({ index, date, amount, unpaidAmount }) => {
     const paidAmount = amount - (waivedAmounts[index] ?? 0);
     const status = unpaidAmount > 0 ? "unpaid" : paidAmount > 0 ? "paid" : "waived";

@@ -87,8 +87,7 @@ describe("screen models", () => {
         const analytics = buildMonthlyAnalytics(account, account.getHistory, month);
         const progress = buildProgress(account);
         const history = insertMonthHeadings(
-          listPaymentEntries(account.items, account.getHistory),
-          USER_ID,
+          listPaymentEntries(account.items, account.getHistory, USER_ID),
         );
 
         expect(budget.dueAmount).toBe(home.dueThisMonthAmount);

@@ -26,10 +26,9 @@ export function listOwnPayables(
 }
 
 export function compareDueEntries(left: DueEntry, right: DueEntry): number {
-  return (
-    compareStrings(left.date, right.date) ||
-    compareStrings(left.item.obligation.name, right.item.obligation.name)
-  );
+  return left.date === right.date
+    ? compareStrings(left.item.obligation.name, right.item.obligation.name)
+    : compareStrings(left.date, right.date);
 }
 
 export function sumDueEntries(entries: readonly DueEntry[]): Centavos {

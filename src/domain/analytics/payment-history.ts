@@ -1,20 +1,24 @@
-import { type CalendarMonth, getMonth } from "@/domain/calendar-date";
-import { groupBy } from "@/domain/group-by";
+import { type CalendarDate, type CalendarMonth, getMonth } from "@/domain/calendar-date";
 import { listEffectiveRows } from "@/domain/ledger/rows";
 import type { ObligationItem } from "@/domain/ledger/summary";
+import { memoize } from "@/domain/memoize";
 import type { Centavos } from "@/domain/money";
 import { createReceiptLookup } from "@/domain/payments/receipt-lookup";
 import type { Obligation } from "@/domain/schemas/obligation";
 import type { Payment } from "@/domain/schemas/payment";
 import type { Receipt } from "@/domain/schemas/receipt";
+import { sortByDate } from "@/domain/sort-by-date";
 
 import type { HistoryLookup } from "./account-view";
 import { isOutgoingPayment } from "./outgoing-payment";
 
-export interface PaymentEntry {
+/** It repeats the fields by which entries are sorted, since stored rows are scattered in memory. */
+export interface PaymentEntry extends Pick<Payment, "paidOn" | "createdAt"> {
   payment: Payment;
   obligation: Obligation;
   receipt: Receipt | undefined;
+  /** What the payment adds to its month's `paidAmount`. */
+  outgoingAmount: Centavos;
 }
 
 export interface MonthHeading {
@@ -27,38 +31,45 @@ export interface MonthHeading {
 export function listPaymentEntries(
   items: readonly ObligationItem[],
   getHistory: HistoryLookup,
+  userId: string,
 ): PaymentEntry[] {
   const entries: PaymentEntry[] = [];
+  // Each stored row has its own copy of its date; comparing one shared string stays in the CPU cache.
+  const internDate = memoize((date: CalendarDate) => date);
   items.forEach(({ obligation }) => {
     const { payments, receipts } = getHistory(obligation.id);
-    const findReceipt = receipts.length > 0 ? createReceiptLookup(receipts) : undefined;
+    const findReceipt = createReceiptLookup(receipts);
     listEffectiveRows(payments).forEach((payment) => {
-      if (payment.kind === "payment")
-        entries.push({ payment, obligation, receipt: findReceipt?.(payment.id) });
+      if (payment.kind !== "payment") return;
+      entries.push({
+        payment,
+        obligation,
+        receipt: findReceipt(payment.id),
+        paidOn: internDate(payment.paidOn),
+        createdAt: payment.createdAt,
+        outgoingAmount: isOutgoingPayment(payment, obligation, userId) ? payment.amount : 0,
+      });
     });
   });
-  // Sorting each day separately takes far fewer comparisons than sorting all entries.
-  const entriesByDate = groupBy(entries, ({ payment }) => payment.paidOn);
-  const dates = [...entriesByDate.keys()].sort().reverse();
-  return dates.flatMap((date) =>
-    entriesByDate
-      .get(date)!
-      .sort((left, right) => right.payment.createdAt - left.payment.createdAt),
+  return sortByDate(
+    entries,
+    (entry) => entry.paidOn,
+    (left, right) => right.createdAt - left.createdAt,
+    "descending",
   );
 }
 
 /** Inserts a heading before each month of the sorted `entries`. */
 export function insertMonthHeadings(
   entries: readonly PaymentEntry[],
-  userId: string,
 ): (MonthHeading | PaymentEntry)[] {
   const rows: (MonthHeading | PaymentEntry)[] = [];
   let heading: MonthHeading | undefined;
   entries.forEach((entry) => {
-    const { payment, obligation } = entry;
-    const month = getMonth(payment.paidOn);
-    if (heading?.month !== month) rows.push((heading = { month, paidAmount: 0 }));
-    if (isOutgoingPayment(payment, obligation, userId)) heading.paidAmount += payment.amount;
+    // A date sorts after its own month, so only one of an earlier month sorts before the heading's.
+    if (!heading || entry.paidOn < heading.month)
+      rows.push((heading = { month: getMonth(entry.paidOn), paidAmount: 0 }));
+    heading.paidAmount += entry.outgoingAmount;
     rows.push(entry);
   });
   return rows;

@@ -2,6 +2,7 @@ import { compareStrings } from "@/domain/compare-strings";
 import { groupBy } from "@/domain/group-by";
 import { compareByNextDue } from "@/domain/ledger/compare-items";
 import type { ObligationItem } from "@/domain/ledger/summary";
+import { memoize } from "@/domain/memoize";
 import type { Centavos } from "@/domain/money";
 import { computeTotals } from "@/domain/totals";
 
@@ -22,11 +23,13 @@ export interface Person extends Position {
   items: readonly ObligationItem[];
   /** `receivableAmount` − `owedAmount`. */
   netAmount: Centavos;
+  /** The absolute value of `netAmount`. */
+  netMagnitude: Centavos;
   isOverdue: boolean;
 }
 
 export interface PeopleModel extends Position {
-  /** Overdue first, then by the magnitude of `netAmount`. */
+  /** Overdue first, then by `netMagnitude`. */
   people: Person[];
   /** Outstanding money lent that has no payee. It counts in `receivableAmount`. */
   unnamedItems: ObligationItem[];
@@ -38,14 +41,16 @@ function groupOwnItemsByPayee(
   items: readonly ObligationItem[],
   userId: string,
 ): Map<string, ObligationItem[]> {
+  const getPayeeKey = memoize(toPayeeKey);
   return groupBy(
     items.filter(({ obligation }) => obligation.ownerId === userId),
-    ({ obligation }) => (obligation.payee ? toPayeeKey(obligation.payee) : NO_PAYEE_KEY),
+    ({ obligation }) => (obligation.payee ? getPayeeKey(obligation.payee) : NO_PAYEE_KEY),
   );
 }
 
 function buildPerson(key: string, items: readonly ObligationItem[], userId: string): Person {
   const { owedAmount, receivableAmount } = computeTotals(items, userId);
+  const netAmount = receivableAmount - owedAmount;
   const newestItem = items.reduce((newest, item) =>
     item.obligation.createdAt > newest.obligation.createdAt ? item : newest,
   );
@@ -55,17 +60,15 @@ function buildPerson(key: string, items: readonly ObligationItem[], userId: stri
     items,
     owedAmount,
     receivableAmount,
-    netAmount: receivableAmount - owedAmount,
+    netAmount,
+    netMagnitude: Math.abs(netAmount),
     isOverdue: items.some(({ summary }) => summary.status === "overdue"),
   };
 }
 
 function comparePeople(left: Person, right: Person): number {
-  return (
-    Number(right.isOverdue) - Number(left.isOverdue) ||
-    Math.abs(right.netAmount) - Math.abs(left.netAmount) ||
-    compareStrings(left.key, right.key)
-  );
+  if (left.isOverdue !== right.isOverdue) return left.isOverdue ? -1 : 1;
+  return right.netMagnitude - left.netMagnitude || compareStrings(left.key, right.key);
 }
 
 /** Groups the obligations that `userId` owns by payee. */

@@ -1,9 +1,11 @@
 import { compareStrings } from "@/domain/compare-strings";
-import { compareRows, listEffectiveRows } from "@/domain/ledger/rows";
+import { compareRows, listEffectiveRows, sortRows } from "@/domain/ledger/rows";
 import type { ObligationItem } from "@/domain/ledger/summary";
+import { memoize } from "@/domain/memoize";
 import type { Centavos } from "@/domain/money";
 import type { Obligation } from "@/domain/schemas/obligation";
 import type { Payment } from "@/domain/schemas/payment";
+import { sortByDate } from "@/domain/sort-by-date";
 
 import { type ImportField, PAYMENT_ID_HEADER, getFieldHeader } from "./columns";
 import { formatHistory, formatTermChanges } from "./list-cells";
@@ -92,7 +94,7 @@ export function exportObligations({ userId, items, getHistory }: ExportSource): 
     .map(({ obligation, summary }) => {
       const payments = listEffectiveRows(getHistory(obligation.id).payments);
       return OBLIGATION_COLUMNS.map(([, getCell]) => getCell(obligation, summary)).concat(
-        formatHistory(payments.slice().sort(compareRows)),
+        formatHistory(sortRows(payments)),
       );
     });
   const headers = Array.from(
@@ -104,7 +106,8 @@ export function exportObligations({ userId, items, getHistory }: ExportSource): 
 
 /** Returns a CSV file of the rows in effect on the user's obligations, and the user's on shared ones. */
 export function exportPayments(source: ExportSource): Uint8Array {
-  const { userId, userName, items, getHistory, describeMethod } = source;
+  const { userId, userName, items, getHistory } = source;
+  const describeMethod = memoize(source.describeMethod);
   const columns: Record<string, (payment: Payment, obligation: Obligation) => CsvCell> = {
     Date: ({ paidOn }) => paidOn,
     [getFieldHeader("name")]: (_, { name }) => name,
@@ -121,13 +124,15 @@ export function exportPayments(source: ExportSource): Uint8Array {
     [PAYMENT_ID_HEADER]: ({ id }) => id,
   };
   const cellGetters = Object.values(columns);
-  const rows = items
-    .flatMap(({ obligation }) =>
-      listEffectiveRows(getHistory(obligation.id).payments)
-        .filter(({ recordedBy }) => obligation.ownerId === userId || recordedBy === userId)
-        .map((payment) => ({ payment, obligation })),
-    )
-    .sort((left, right) => compareRows(left.payment, right.payment))
-    .map(({ payment, obligation }) => cellGetters.map((getCell) => getCell(payment, obligation)));
+  const entries = items.flatMap(({ obligation }) =>
+    listEffectiveRows(getHistory(obligation.id).payments)
+      .filter(({ recordedBy }) => obligation.ownerId === userId || recordedBy === userId)
+      .map((payment) => ({ payment, obligation })),
+  );
+  const rows = sortByDate(
+    entries,
+    ({ payment }) => payment.paidOn,
+    (left, right) => compareRows(left.payment, right.payment),
+  ).map(({ payment, obligation }) => cellGetters.map((getCell) => getCell(payment, obligation)));
   return encodeCsv([Object.keys(columns), ...rows]);
 }

@@ -4,7 +4,7 @@ import { type Schedule, countDatesThrough, findIndexOnOrAfter } from "@/domain/s
 
 import { appendDues, countDues } from "./due-runs";
 import { accrueInterest, priceDue } from "./interest-accrual";
-import { type RowTotals, compareRows } from "./rows";
+import { type RowTotals, sortRows } from "./rows";
 import { countSupportedDues, getInterestRatePct } from "./terms";
 import type { Balance, DueRun, InterestRow, LedgerRow, LedgerTerms } from "./types";
 
@@ -50,7 +50,7 @@ export function computeInterestBalance(
   totals: RowTotals,
   today: CalendarDate,
 ): Balance {
-  const sortedRows = rows.slice().sort(compareRows);
+  const sortedRows = sortRows(rows);
   const lastCredit = sortedRows.findLast((row) => row.kind !== "charge");
   const postedCount = Math.max(
     findIndexOnOrAfter(schedule, today),

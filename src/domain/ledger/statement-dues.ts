@@ -4,7 +4,7 @@ import type { Schedule } from "@/domain/schedule";
 import type { Statement } from "@/domain/schemas/obligation";
 
 import { appendDues, countDues } from "./due-runs";
-import { compareRows } from "./rows";
+import { sortRows } from "./rows";
 import { countSupportedDues } from "./terms";
 import type { DueRun, LedgerRow } from "./types";
 
@@ -22,7 +22,7 @@ export function allocateStatementDues(
 
   let coveredCount = 0;
   let partialAmount = 0;
-  for (const payment of payments.sort(compareRows)) {
+  for (const payment of sortRows(payments)) {
     let availableAmount = payment.amount;
     while (availableAmount > 0 && payment.paidOn >= addMonths(issuedOn, coveredCount)) {
       const appliedAmount = Math.min(availableAmount, minimumDue - partialAmount);

@@ -2,7 +2,7 @@ import type { Centavos } from "@/domain/money";
 import { findIndexOnOrAfter } from "@/domain/schedule";
 
 import { accrueInterest } from "./interest-accrual";
-import { compareRows } from "./rows";
+import { sortRows } from "./rows";
 import { getDueSchedule } from "./terms";
 import type { DueRun, LedgerRow, LedgerTerms } from "./types";
 
@@ -38,7 +38,7 @@ export function computeWaivedAmounts(
   if (terms.type === "one_time" && terms.statement) return [];
   const schedule = effectiveRows.some((row) => row.kind === "waiver") && getDueSchedule(terms);
   if (!schedule) return [];
-  const sortedRows = effectiveRows.slice().sort(compareRows);
+  const sortedRows = sortRows(effectiveRows);
   if (terms.type !== "monthly_interest") return allocateWaivers(dueRuns, sortedRows);
   const periodCount = findIndexOnOrAfter(schedule, sortedRows.at(-1)!.paidOn) + 1;
   return accrueInterest(terms, schedule, sortedRows, periodCount, periodCount).map(

@@ -7,6 +7,7 @@ import { getOriginalRowId } from "./row-ids";
 export function createReceiptLookup(
   receipts: readonly Receipt[],
 ): (paymentId: string) => Receipt | undefined {
+  if (receipts.length === 0) return () => undefined;
   const receiptsByOriginalId = new Map(
     receipts
       .slice()

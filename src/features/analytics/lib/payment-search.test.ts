@@ -20,7 +20,7 @@ const { items, getHistory } = buildAccountView({
   ],
   receipts: [{ id: "photo", paymentId: "old", obligationId: loan.id, createdAt: 1 }],
 });
-const entries = listPaymentEntries(items, getHistory);
+const entries = listPaymentEntries(items, getHistory, USER_ID);
 
 describe("payment history", () => {
   it("attaches each receipt to its payment", () => {

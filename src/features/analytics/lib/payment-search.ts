@@ -1,5 +1,8 @@
 import type { PaymentEntry } from "@/domain/analytics/payment-history";
-import { getMonth } from "@/domain/calendar-date";
+import { type CalendarDate, type CalendarMonth, getMonth } from "@/domain/calendar-date";
+import { memoize } from "@/domain/memoize";
+import type { Centavos } from "@/domain/money";
+import type { Obligation } from "@/domain/schemas/obligation";
 import { createTextMatcher, normalizeText } from "@/domain/search-text";
 import { describeMethod } from "@/lib/describe-obligation";
 import { formatMonth } from "@/lib/format-date";
@@ -7,32 +10,31 @@ import { formatMonth } from "@/lib/format-date";
 /** Removed from the query and the text alike, so that "₱1,599" finds 1599.00. */
 const AMOUNT_PUNCTUATION = /[₱,]/g;
 
-/** Returns a function that normalises what `describe` makes of a value, once per distinct value. */
-function createTextCache(describe: (value: string) => string): (value?: string) => string {
-  const texts = new Map<string, string>();
-  return (value = "") => {
-    let text = texts.get(value);
-    if (text === undefined)
-      texts.set(value, (text = normalizeText(describe(value).replace(AMOUNT_PUNCTUATION, ""))));
-    return text;
-  };
+function toSearchText(text: string): string {
+  return normalizeText(text.replace(AMOUNT_PUNCTUATION, ""));
 }
 
+/** Payments repeat most of their values, so each distinct value is formatted and normalised once. */
 function listSearchTexts(entries: readonly PaymentEntry[]): string[] {
-  const getText = createTextCache(String);
-  const getMethodText = createTextCache(describeMethod);
-  const getMonthText = createTextCache(formatMonth);
-  return entries.map(({ payment, obligation }) =>
-    [
-      getText(obligation.name),
-      getText(obligation.payee),
-      getText(obligation.memberNames?.[payment.recordedBy]),
-      getText(payment.note),
-      getMethodText(payment.method),
-      getMonthText(getMonth(payment.paidOn)),
-      (payment.amount / 100).toFixed(2),
-    ].join(" "),
+  const getText = memoize(toSearchText);
+  const getObligationText = memoize(({ name, payee = "" }: Obligation) =>
+    toSearchText(`${name} ${payee}`),
   );
+  const getMethodText = memoize((method: string) => toSearchText(describeMethod(method)));
+  const getMonthText = memoize((month: CalendarMonth) => toSearchText(formatMonth(month)));
+  const getDateText = memoize((date: CalendarDate) => getMonthText(getMonth(date)));
+  const getAmountText = memoize((amount: Centavos) => (amount / 100).toFixed(2));
+  return entries.map(({ payment: { amount, method, note, recordedBy }, obligation, paidOn }) => {
+    const memberName = obligation.memberNames?.[recordedBy];
+    return [
+      getObligationText(obligation),
+      memberName && getText(memberName),
+      note && getText(note),
+      method && getMethodText(method),
+      getDateText(paidOn),
+      getAmountText(amount),
+    ].join(" ");
+  });
 }
 
 /** Returns a filter of `entries` by query. The search texts are built by the first query. */

@@ -38,12 +38,12 @@ export function PaymentHistoryScreen(): ReactElement {
   const [query, setQuery] = useState("");
   const deferredQuery = useDeferredValue(query);
   const searchPayments = useMemo(
-    () => createPaymentSearch(getHistory ? listPaymentEntries(items, getHistory) : []),
-    [items, getHistory],
+    () => createPaymentSearch(getHistory ? listPaymentEntries(items, getHistory, userId) : []),
+    [items, getHistory, userId],
   );
   const rows = useMemo(
-    () => insertMonthHeadings(searchPayments(deferredQuery), userId),
-    [searchPayments, deferredQuery, userId],
+    () => insertMonthHeadings(searchPayments(deferredQuery)),
+    [searchPayments, deferredQuery],
   );
   const hasPayments = searchPayments("").length > 0;
 

@@ -18,7 +18,7 @@ export const PersonRow = memo(function PersonRow({
   today: CalendarDate;
 }): ReactElement {
   const { t } = useTranslation("counterparties");
-  const { name, netAmount, owedAmount, receivableAmount, isOverdue } = person;
+  const { name, netAmount, netMagnitude, owedAmount, receivableAmount, isOverdue } = person;
   const [firstItem, ...otherItems] = sortPersonItems(person).filter(isOpenItem);
   const nextDue = firstItem?.summary.nextDue;
 
@@ -41,7 +41,7 @@ export const PersonRow = memo(function PersonRow({
       tone={netAmount > 0 ? "success" : "accent"}
       title={name}
       subtitle={describeItems()}
-      value={formatAmount(Math.abs(netAmount))}
+      value={formatAmount(netMagnitude)}
       valueColor={netAmount === 0 ? "muted" : undefined}
       detail={nextDue ? formatRelativeDue(nextDue.date, today) : undefined}
       detailColor={isOverdue ? "danger" : undefined}

@@ -21,7 +21,7 @@ export function PersonSummary({ person }: { person: Person }): ReactElement {
       <Card variant="hero" testID="person-summary">
         <HeroFigure
           label={t(`net.${getNetDirection(person)}`)}
-          amount={Math.abs(person.netAmount)}
+          amount={person.netMagnitude}
           testID="net-amount"
         />
         {person.owedAmount > 0 && person.receivableAmount > 0 && (

@@ -26,9 +26,9 @@ export function listPersonDetailRows(
   sortPersonItems(person).forEach((item) =>
     rows.push({ type: "obligation", key: item.obligation.id, item }),
   );
-  const entries = getHistory ? listPaymentEntries(person.items, getHistory) : [];
+  const entries = getHistory ? listPaymentEntries(person.items, getHistory, userId) : [];
   if (entries.length === 0) rows.push({ type: "historyPlaceholder", key: "" });
-  insertMonthHeadings(entries, userId).forEach((entry) =>
+  insertMonthHeadings(entries).forEach((entry) =>
     rows.push(
       "month" in entry
         ? { type: "monthHeading", key: entry.month, month: entry.month }
