@@ -22,6 +22,7 @@ module.exports = {
       "react-native-unistyles/mocks",
       "react-native-gesture-handler/jestSetup",
       "@shopify/flash-list/jestSetup",
+      "<rootDir>/dev/browser/idle-callback-polyfill.ts",
       "<rootDir>/tests/native/support/mock-native-modules.ts",
     ],
     transform: { "\\.mjs$": "babel-jest" },

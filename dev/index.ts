@@ -7,6 +7,9 @@ import { registerApp } from "@/root/register-app";
 
 import { APP_ENDPOINTS } from "./app-endpoints";
 import { hideInactiveScreens } from "./browser/hide-inactive-screens";
+
+import "./browser/idle-callback-polyfill";
+
 import { createDevServices } from "./create-dev-services";
 import { DevShell } from "./panel/dev-shell";
 

@@ -2,17 +2,13 @@ import { type ReactElement, type ReactNode, useLayoutEffect, useState } from "re
 
 import { useIsFocused } from "expo-router";
 
-import { ScreenUpdates, ScreenUpdatesContext } from "@/data/hooks/screen-updates";
-import { useAccount } from "@/data/hooks/use-account";
+import { ScreenUpdates, ScreenUpdatesContext } from "@/lib/screen-updates";
 
 function ScreenScope({ children }: { children: ReactNode }): ReactElement {
-  const { store, sync } = useAccount();
   const isFocused = useIsFocused();
   const [updates] = useState(() => new ScreenUpdates());
-  useLayoutEffect(() => store.state.subscribe(updates.handleChange), [store, updates]);
-  useLayoutEffect(() => sync.state.subscribe(updates.handleChange), [sync, updates]);
   // A layout effect, so that a screen that gains focus is current in its first frame.
-  useLayoutEffect(() => updates.setFocused(isFocused), [updates, isFocused]);
+  useLayoutEffect(() => updates.setDelayReason("isHidden", !isFocused), [updates, isFocused]);
   return <ScreenUpdatesContext value={updates}>{children}</ScreenUpdatesContext>;
 }
 

@@ -1,4 +1,4 @@
-import { createContext, useContext, useSyncExternalStore } from "react";
+import { createContext, useCallback, useContext, useSyncExternalStore } from "react";
 
 import type { StoreApi } from "zustand";
 
@@ -8,8 +8,7 @@ import type { AccountState } from "@/data/store/account-state";
 import type { SyncStatus } from "@/data/sync/sync-engine";
 import type { CalendarDate } from "@/domain/calendar-date";
 import type { ObligationItem } from "@/domain/ledger/summary";
-
-import { ScreenUpdatesContext } from "./screen-updates";
+import { ScreenUpdatesContext } from "@/lib/screen-updates";
 
 export const SessionContext = createContext<Session | null>(null);
 export const AccountContext = createContext<Account | null>(null);
@@ -26,12 +25,17 @@ export function useAccount(): Account {
   return account;
 }
 
-/** Reads one of the stores whose changes a screen's `ScreenUpdates` relays. */
-function useScreenStore<State, Selection>(
+/** Reads `store`, whose changes arrive through the screen's `ScreenUpdates`. */
+export function useScreenStore<State, Selection>(
   store: StoreApi<State>,
   selector: (state: State) => Selection,
 ): Selection {
-  const { subscribe } = useContext(ScreenUpdatesContext) ?? store;
+  const updates = useContext(ScreenUpdatesContext);
+  const subscribe = useCallback(
+    (listener: () => void) =>
+      updates ? updates.subscribe(store, listener) : store.subscribe(listener),
+    [store, updates],
+  );
   return useSyncExternalStore(subscribe, () => selector(store.getState()));
 }
 
@@ -58,7 +62,10 @@ export function useSyncStatus(): SyncStatus {
 
 /** Returns whether the first download after sign-in is under way, so that "no data" is not known yet. */
 export function useIsDownloading(): boolean {
-  const { openedBy } = useAccount();
+  const { openedBy, sync } = useAccount();
   const hasCompletedPull = useAccountState((state) => state.hasCompletedPull);
-  return useSyncStatus() === "syncing" && !hasCompletedPull && openedBy !== "sign_up";
+  return useScreenStore(
+    sync.state,
+    ({ status }) => status === "syncing" && !hasCompletedPull && openedBy !== "sign_up",
+  );
 }

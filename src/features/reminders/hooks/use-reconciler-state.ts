@@ -1,11 +1,9 @@
-import { useStore } from "zustand";
-
-import { useAccount } from "@/data/hooks/use-account";
+import { useAccount, useScreenStore } from "@/data/hooks/use-account";
 import type { ReconcilerState } from "@/data/reminders/alert-reconciler";
 import { getAlertReconciler } from "@/features/reminders/lib/account-reconciler";
 
 export function useReconcilerState<Selection>(
   selector: (state: ReconcilerState) => Selection,
 ): Selection {
-  return useStore(getAlertReconciler(useAccount()).state, selector);
+  return useScreenStore(getAlertReconciler(useAccount()).state, selector);
 }
