@@ -3,6 +3,7 @@ import { type ReactElement, memo } from "react";
 import { useTranslation } from "react-i18next";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useUnistyles } from "react-native-unistyles";
+import { useStore } from "zustand";
 
 import { Screen, type ScreenProps } from "@/components/layout/screen";
 import { AppText } from "@/components/ui/app-text";
@@ -21,21 +22,25 @@ interface SubmitButtonProps {
   isDestructive?: boolean;
 }
 
-/** The submit button, with the error of a failed save above it. */
+/** The submit button, which confirms a save, with the error of a failed one above it. */
 export function SubmitButton({
   form,
   submitLabel,
   isDestructive,
 }: SubmitButtonProps): ReactElement {
   const { t } = useTranslation();
+  const phase = useStore(form.phase);
+  const isSaved = phase === "saved" || phase === "closing";
   return (
     <>
-      {!!form.saveError && <Banner tone="danger" message={form.saveError} />}
+      {phase === "editing" && !!form.saveError && <Banner tone="danger" message={form.saveError} />}
       <Button
-        label={submitLabel ?? t("actions.save")}
+        label={submitLabel ?? t(isSaved ? "saved" : "actions.save")}
+        icon={isSaved ? "checkmark" : undefined}
         variant={isDestructive ? "danger" : "primary"}
-        isBusy={form.isSaving}
+        isBusy={phase === "busy" || form.isPreparing}
         onPress={form.submit}
+        testID="submit-button"
       />
     </>
   );
@@ -83,4 +88,7 @@ function FormLayout({
 }
 
 /** A save changes the form state several times, none of which needs a render before it closes. */
-export const FormScreen = memo(FormLayout, (_previousProps, { form }) => form.isFrozen);
+export const FormScreen = memo(
+  FormLayout,
+  (_previousProps, { form }) => !["editing", "busy"].includes(form.phase.getState()),
+);

@@ -1,4 +1,4 @@
-import { useRef, useState } from "react";
+import { useContext, useState } from "react";
 
 import { usePreventRemove } from "expo-router";
 
@@ -6,22 +6,28 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { type DefaultValues, type FieldValues, type UseFormReturn, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import type { z } from "zod";
+import { type StoreApi, createStore, useStore } from "zustand";
 
 import { triggerHaptic } from "@/components/feedback/haptics";
 import { requestConfirmation } from "@/components/feedback/overlays";
+import { waitForPaint } from "@/lib/async/wait-for-paint";
 import { describeStorageError } from "@/lib/describe-storage-error";
 import { logError } from "@/lib/log-error";
+import { ScreenUpdatesContext } from "@/lib/screen-updates";
 
-/** A local save ends sooner, and so neither flashes a spinner nor waits for the form to render. */
+/** A local save ends sooner, and so flashes no spinner. */
 const BUSY_DELAY_MS = 150;
+
+/** `submitting` becomes `busy` after `BUSY_DELAY_MS`. `saved` lasts one frame. */
+type SubmissionPhase = "editing" | "submitting" | "busy" | "saved" | "closing" | "discarded";
 
 export interface FormSubmission {
   /** Validates and saves. Calls made while a save runs, or after the form has closed, do nothing. */
   submit: () => Promise<void>;
-  /** Whether a save has been running for long enough to show progress. */
-  isSaving: boolean;
-  /** Whether the screen keeps its content: in the first moments of a save, and while it closes. */
-  isFrozen: boolean;
+  /** A store, so that a change of phase renders only the submit button. */
+  phase: StoreApi<SubmissionPhase>;
+  /** Disables the submit button while an input is still being prepared. */
+  isPreparing?: boolean;
   /** The message of the last failed save. The typed values stay. */
   saveError: string | undefined;
 }
@@ -47,12 +53,17 @@ export function useAppForm<Input extends FieldValues, Output>({
 }: AppFormOptions<Input, Output>): UseFormReturn<Input, unknown, Output> & FormSubmission {
   const { t } = useTranslation();
   const form = useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
-  const [saveError, setSaveError] = useState<string>();
-  const [phase, setPhase] = useState<"editing" | "submitting" | "busy" | "closing">("editing");
-  const isLocked = useRef(false);
+  const [lastAttempt, setLastAttempt] = useState<{ saveError?: string }>();
+  const [phase] = useState(() => createStore<SubmissionPhase>(() => "editing"));
+  const isLeaving = useStore(phase, (current) => current === "closing" || current === "discarded");
+  const screenUpdates = useContext(ScreenUpdatesContext);
+  const setPhase = (nextPhase: SubmissionPhase): void => {
+    phase.setState(nextPhase);
+    screenUpdates?.setDelayReason("isSaving", nextPhase !== "editing");
+  };
 
   const allowRemoval = usePreventRemove(
-    shouldConfirmDiscard && form.formState.isDirty && phase !== "closing",
+    shouldConfirmDiscard && form.formState.isDirty && !isLeaving,
     async ({ repeat }) => {
       const isConfirmed = await requestConfirmation({
         title: t("discard.title"),
@@ -62,18 +73,17 @@ export function useAppForm<Input extends FieldValues, Output>({
         isDestructive: true,
       });
       if (!isConfirmed) return;
-      setPhase("closing");
+      setPhase("discarded");
       repeat();
     },
   );
 
   const submit = async (): Promise<void> => {
-    if (isLocked.current) return;
-    isLocked.current = true;
-    setSaveError(undefined);
+    if (phase.getState() !== "editing") return;
     setPhase("submitting");
     const busyTimer = setTimeout(() => setPhase("busy"), BUSY_DELAY_MS);
     let leaveScreen = undefined as (() => void) | void;
+    let saveError: string | undefined;
     try {
       await form.handleSubmit(
         async (values) => (leaveScreen = await save(values)),
@@ -82,25 +92,23 @@ export function useAppForm<Input extends FieldValues, Output>({
     } catch (error) {
       logError("Saving a form", error);
       triggerHaptic("error");
-      setSaveError(describeError(error));
+      saveError = describeError(error);
     }
     clearTimeout(busyTimer);
     if (!leaveScreen) {
-      isLocked.current = false;
       setPhase("editing");
+      // A new object, so that the screen renders what it skipped during the save.
+      setLastAttempt({ saveError });
       return;
     }
     triggerHaptic("success");
+    setPhase("saved");
+    // Navigation renders two screens, for which the confirmation must not wait.
+    await waitForPaint();
     setPhase("closing");
     allowRemoval();
     leaveScreen();
   };
 
-  return {
-    ...form,
-    submit,
-    saveError,
-    isSaving: phase === "busy",
-    isFrozen: phase === "submitting" || phase === "closing",
-  };
+  return { ...form, submit, phase, saveError: lastAttempt?.saveError };
 }

@@ -23,6 +23,7 @@ export const common = {
     earn: "Earn",
     settings: "Settings",
   },
+  saved: "Saved",
   loading: "Loading",
   addDebt: "Add a debt or bill",
   percentPaid: "{{percent}}% paid",

@@ -3,7 +3,6 @@
 export const obligationForm = {
   addTitle: "New debt or bill",
   editTitle: "Edit details",
-  saved: "Saved",
   chooseTemplate: "What are you adding?",
   changeTemplate: "Change",
   templates: {

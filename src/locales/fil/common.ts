@@ -19,6 +19,7 @@ export const common: Translation<"common"> = {
     hidePassword: "Itago ang password",
   },
   tabs: { home: "Home", debts: "Bayarin", budget: "Budget", earn: "Kumita", settings: "Settings" },
+  saved: "Na-save na",
   loading: "Naglo-load",
   addDebt: "Magdagdag ng utang o bayarin",
   percentPaid: "{{percent}}% bayad na",

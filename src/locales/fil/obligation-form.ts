@@ -3,7 +3,6 @@ import type { Translation } from "@/locales/types";
 export const obligationForm: Translation<"obligationForm"> = {
   addTitle: "Bagong bayarin",
   editTitle: "I-edit ang detalye",
-  saved: "Na-save na",
   chooseTemplate: "Ano ang idadagdag mo?",
   changeTemplate: "Palitan",
   templates: {

@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useEffect, useMemo, useState } from "react";
 
 import { router } from "expo-router";
 
@@ -9,6 +9,7 @@ import { showToast } from "@/components/feedback/overlays";
 import { type FormSubmission, useAppForm } from "@/components/form/use-app-form";
 import { createObligation, editObligation } from "@/data/commands/save-obligation";
 import { useAccount, useAccountState, useToday } from "@/data/hooks/use-account";
+import type { CalendarDate } from "@/domain/calendar-date";
 import { computeLedger } from "@/domain/ledger/compute-ledger";
 import type { Ledger } from "@/domain/ledger/types";
 import { findTermsError } from "@/domain/obligations/validate-terms";
@@ -39,11 +40,22 @@ export interface ObligationFormModel {
 /** Valid text for the fields that do not affect the terms, so that they never hide the preview. */
 const PREVIEW_OVERRIDES = { name: "-", payee: "", notes: "" };
 
+function buildPreview(
+  values: FormValues,
+  target: EditTarget | undefined,
+  today: CalendarDate,
+): ObligationFormModel["preview"] {
+  const submission = submissionSchema.safeParse({ ...values, ...PREVIEW_OVERRIDES }).data;
+  const outcome = submission && predictOutcome(submission, target, today);
+  if (!outcome || findTermsError(outcome.terms)) return undefined;
+  return { ...outcome, ledger: computeLedger(outcome.terms, outcome.rows, today) };
+}
+
 export function useObligationForm(
   defaultValues: FormValues,
   target?: EditTarget,
 ): ObligationFormModel {
-  const { t } = useTranslation("obligationForm");
+  const { t } = useTranslation();
   const account = useAccount();
   const today = useToday();
   const [newId] = useState(() => account.services.createId());
@@ -86,22 +98,19 @@ export function useObligationForm(
   // An error can depend on other fields, and react-hook-form revalidates only the changed one.
   const {
     trigger,
+    phase,
     formState: { isSubmitted },
   } = form;
   useEffect(() => {
-    if (isSubmitted) void trigger();
-  }, [values, isSubmitted, trigger]);
+    if (isSubmitted && phase.getState() === "editing") void trigger();
+  }, [values, isSubmitted, phase, trigger]);
 
-  const submission = submissionSchema.safeParse({ ...values, ...PREVIEW_OVERRIDES }).data;
-  const outcome = submission && predictOutcome(submission, target, today);
+  const preview = useMemo(() => buildPreview(values, target, today), [values, target, today]);
   return {
     form,
     values,
     target,
-    preview:
-      outcome && !findTermsError(outcome.terms)
-        ? { ...outcome, ledger: computeLedger(outcome.terms, outcome.rows, today) }
-        : undefined,
+    preview,
     shouldRemind: resolveShouldRemind(values.shouldRemind, getDueMode(values) !== "none"),
   };
 }

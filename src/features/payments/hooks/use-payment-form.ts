@@ -116,7 +116,7 @@ export function usePaymentForm(
   const isDueCovered = openedDueDate && (!ledger.nextDue || ledger.nextDue.date > openedDueDate);
   return {
     // Saving while a photo is being converted would lose that photo.
-    form: { ...form, isSaving: form.isSaving || picker.isBusy },
+    form: { ...form, isPreparing: picker.isBusy },
     ledger,
     preview: values && describeOutcome(context, buildPayment(context, toInput(values))),
     coveredDueDate: isDueCovered ? openedDueDate : undefined,
