@@ -2,18 +2,20 @@ import type { ReactElement } from "react";
 
 import { View, type ViewProps } from "react-native";
 
-import { StyleSheet } from "react-native-unistyles";
+import { PlainStyleSheet, PlainView } from "@/components/ui/plain-view";
+import { TOKENS } from "@/styles/themes";
 
 /** Applies the gutters, and centres the content on a wide screen. */
 export function ContentColumn({ style, ...props }: ViewProps): ReactElement {
-  return <View {...props} style={[styles.column, style]} />;
+  const Container = style ? View : PlainView;
+  return <Container {...props} style={[layout.column, style]} />;
 }
 
-const styles = StyleSheet.create((theme) => ({
+const layout = PlainStyleSheet.create({
   column: {
     alignSelf: "center",
     width: "100%",
-    maxWidth: theme.size.column,
-    paddingHorizontal: theme.spacing.gutter,
+    maxWidth: TOKENS.size.column,
+    paddingHorizontal: TOKENS.spacing.gutter,
   },
-}));
+});

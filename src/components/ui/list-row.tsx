@@ -1,15 +1,16 @@
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, memo } from "react";
 
 import { View } from "react-native";
 
 import { StyleSheet } from "react-native-unistyles";
 
 import { getReservedWidth, isTextOversized } from "@/styles/text-scale";
-import type { ColorName, Tone } from "@/styles/themes";
+import { type ColorName, TOKENS, type Tone } from "@/styles/themes";
 
 import { AppText } from "./app-text";
 import { Icon, type IconName } from "./icon";
 import { IconTile } from "./icon-tile";
+import { PlainStyleSheet, PlainView } from "./plain-view";
 import { Touchable } from "./touchable";
 
 export interface ListRowProps {
@@ -35,6 +36,10 @@ export interface ListRowProps {
   testID?: string;
 }
 
+const RowDivider = memo(function RowDivider({ isInset }: { isInset: boolean }): ReactElement {
+  return <View style={styles.divider(isInset)} />;
+});
+
 /** A flat two-column row with an inset divider. */
 export function ListRow({
   icon,
@@ -57,8 +62,8 @@ export function ListRow({
   const content = (
     <>
       {icon && <IconTile name={icon} tone={tone} isOptional />}
-      <View style={styles.lines}>
-        <View style={styles.line}>
+      <PlainView style={layout.lines}>
+        <PlainView style={layout.line}>
           <AppText variant="bodyStrong" style={styles.leading(getReservedWidth(title))}>
             {title}
           </AppText>
@@ -67,9 +72,9 @@ export function ListRow({
               {value}
             </AppText>
           )}
-        </View>
+        </PlainView>
         {!!(secondLine || detail) && (
-          <View style={styles.line}>
+          <PlainView style={layout.line}>
             <AppText
               variant="caption"
               color="muted"
@@ -87,53 +92,56 @@ export function ListRow({
                 {detail}
               </AppText>
             )}
-          </View>
+          </PlainView>
         )}
         {!!(subtitle && note) && (
           <AppText variant="caption" color="muted" numberOfLines={1}>
             {note}
           </AppText>
         )}
-        {!!footer && <View style={styles.footer}>{footer}</View>}
-      </View>
+        {!!footer && <PlainView style={layout.footer}>{footer}</PlainView>}
+      </PlainView>
       {hasChevron && <Icon name="chevron-forward" color="muted" size={18} />}
     </>
   );
   return (
-    <View style={styles.row} testID={testID}>
+    <PlainView style={layout.row} testID={testID}>
       {onPress ? (
-        <Touchable onPress={onPress} onLongPress={onLongPress} style={styles.content}>
+        <Touchable onPress={onPress} onLongPress={onLongPress} style={layout.content}>
           {content}
         </Touchable>
       ) : (
-        <View style={styles.content}>{content}</View>
+        <PlainView style={layout.content}>{content}</PlainView>
       )}
       {accessory}
-      <View style={styles.divider(icon !== undefined)} />
-    </View>
+      <RowDivider isInset={icon !== undefined} />
+    </PlainView>
   );
 }
 
-const styles = StyleSheet.create((theme, runtime) => ({
-  row: { flexDirection: "row", alignItems: "center", gap: theme.spacing.md },
+const layout = PlainStyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: TOKENS.spacing.md },
   content: {
     flex: 1,
     flexDirection: "row",
     alignItems: "center",
-    gap: theme.spacing.md,
-    minHeight: theme.size.control,
+    gap: TOKENS.spacing.md,
+    minHeight: TOKENS.size.control,
     paddingVertical: 10,
   },
   lines: { flex: 1, gap: 2 },
   // The right column moves below the left one when large text leaves the left too narrow.
-  line: { flexDirection: "row", flexWrap: "wrap", columnGap: theme.spacing.md },
+  line: { flexDirection: "row", flexWrap: "wrap", columnGap: TOKENS.spacing.md },
+  footer: { minHeight: TOKENS.spacing.md, justifyContent: "flex-end" },
+});
+
+const styles = StyleSheet.create((theme, runtime) => ({
   leading: (reservedWidth: number) => ({
     flexGrow: 1,
     flexBasis: reservedWidth * runtime.fontScale,
     minWidth: 0,
   }),
   trailing: { marginLeft: "auto" },
-  footer: { minHeight: theme.spacing.md, justifyContent: "flex-end" },
   divider: (isInset: boolean) => ({
     position: "absolute",
     bottom: 0,

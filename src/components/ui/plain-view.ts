@@ -1,5 +1,6 @@
 /**
- * React Native's View without the Unistyles wrapper, for inline styles that differ per instance.
- * The wrapper registers each view, and in a browser rewrites the stylesheet for each new value.
+ * React Native's View and StyleSheet without Unistyles, for layout that does not depend on the theme
+ * and is rendered often, and for inline styles that differ per instance. Unistyles registers a view
+ * on each render, and in a browser rewrites the stylesheet for each new value.
  */
-export { View as PlainView } from "react-native";
+export { StyleSheet as PlainStyleSheet, View as PlainView } from "react-native";

@@ -2,9 +2,9 @@ import type { ReactElement } from "react";
 
 import { View, type ViewProps, type ViewStyle } from "react-native";
 
-import { StyleSheet } from "react-native-unistyles";
+import { type Spacing, TOKENS } from "@/styles/themes";
 
-import type { Spacing } from "@/styles/themes";
+import { PlainStyleSheet, PlainView } from "./plain-view";
 
 interface StackProps extends ViewProps {
   gap?: Spacing | "none";
@@ -14,52 +14,39 @@ interface StackProps extends ViewProps {
   isFlexible?: boolean;
 }
 
-export function Column({
-  gap = "sm",
-  align = "stretch",
-  justify,
-  isFlexible,
-  style,
-  ...props
-}: StackProps): ReactElement {
+function renderStack(
+  { gap = "sm", align, justify, isFlexible, style, ...props }: StackProps,
+  directionStyle?: ViewStyle,
+): ReactElement {
+  // Only a caller's `style` can depend on the theme.
+  const Container = style ? View : PlainView;
+  const spacingStyle = {
+    gap: gap === "none" ? undefined : TOKENS.spacing[gap],
+    alignItems: align,
+    justifyContent: justify,
+  };
   return (
-    <View
+    <Container
       {...props}
-      style={[styles.stack(gap, align, justify), isFlexible && styles.flexible, style]}
+      style={[spacingStyle, directionStyle, isFlexible && layout.flexible, style]}
     />
   );
+}
+
+export function Column(props: StackProps): ReactElement {
+  return renderStack(props);
 }
 
 export function Row({
-  gap = "sm",
   align = "center",
-  justify,
-  isFlexible,
   isWrapping,
-  style,
   ...props
 }: StackProps & { isWrapping?: boolean }): ReactElement {
-  return (
-    <View
-      {...props}
-      style={[
-        styles.stack(gap, align, justify),
-        styles.row,
-        isFlexible && styles.flexible,
-        isWrapping && styles.wrapping,
-        style,
-      ]}
-    />
-  );
+  return renderStack({ ...props, align }, isWrapping ? layout.wrappingRow : layout.row);
 }
 
-const styles = StyleSheet.create((theme) => ({
-  stack: (
-    gap: Spacing | "none",
-    alignItems: StackProps["align"],
-    justifyContent: StackProps["justify"],
-  ) => ({ gap: gap === "none" ? 0 : theme.spacing[gap], alignItems, justifyContent }),
+const layout = PlainStyleSheet.create({
   row: { flexDirection: "row" },
+  wrappingRow: { flexDirection: "row", flexWrap: "wrap" },
   flexible: { flex: 1, minWidth: 0 },
-  wrapping: { flexWrap: "wrap" },
-}));
+});
