@@ -9,7 +9,8 @@ import { type ReferralProgram, getReferralProgramContract } from "@/domain/earni
 import type { Earnings } from "@/domain/earnings/records";
 import type { ReferralCounts } from "@/services/earnings/earnings-gateway";
 
-export const EARNINGS_QUERY_KEY = ["earnings"];
+export const EARN_QUERY_PREFIX = ["earn"];
+export const EARNINGS_QUERY_KEY = [...EARN_QUERY_PREFIX, "earnings"];
 
 /**
  * A query that runs again when its screen gains focus and, while it has focus, when the app comes
@@ -46,7 +47,7 @@ export function useEarnings(): UseQueryResult<Earnings> {
 export function useReferralCounts(): UseQueryResult<ReferralCounts> {
   const { userId, services } = useAccount();
   return useServerQuery({
-    queryKey: ["referralCounts"],
+    queryKey: [...EARN_QUERY_PREFIX, "referralCounts"],
     queryFn: () => services.earnings.countReferrals(userId),
   });
 }
@@ -54,7 +55,7 @@ export function useReferralCounts(): UseQueryResult<ReferralCounts> {
 export function useReferralProgram(): UseQueryResult<ReferralProgram> {
   const { services } = useAccount();
   return useServerQuery({
-    queryKey: ["referralProgram"],
+    queryKey: [...EARN_QUERY_PREFIX, "referralProgram"],
     queryFn: () => services.callFunction(getReferralProgramContract, {}),
     staleTime: Infinity,
   });

@@ -1,7 +1,8 @@
-import { type ReactElement, memo } from "react";
+import { type ReactElement, memo, useDeferredValue } from "react";
 
 import { router } from "expo-router";
 
+import { useQueryClient } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 
 import { Screen } from "@/components/layout/screen";
@@ -17,6 +18,7 @@ import { ReferralCodeCard } from "@/features/earn/components/referral-code-card"
 import { ReferralCountsSection } from "@/features/earn/components/referral-counts-section";
 import { ReleasesSection } from "@/features/earn/components/releases-section";
 import {
+  EARN_QUERY_PREFIX,
   useEarnings,
   useReferralCounts,
   useReferralProgram,
@@ -29,7 +31,7 @@ interface EarnContentProps {
   counts: ReferralCounts;
 }
 
-/** Memoised, because the queries re-render the screen whenever its focus changes. */
+/** Memoised, because the queries re-render its parent whenever the screen's focus changes. */
 const EarnContent = memo(function EarnContent({
   program,
   earnings,
@@ -57,23 +59,30 @@ const EarnContent = memo(function EarnContent({
   );
 });
 
-export function EarnScreen(): ReactElement {
-  const { t } = useTranslation();
+function EarnLoader(): ReactElement {
   const program = useReferralProgram();
   const earnings = useEarnings();
   const counts = useReferralCounts();
-  const queries = [program, earnings, counts];
+  const isLoaded = program.isSuccess && earnings.isSuccess && counts.isSuccess;
+  // The responses can arrive during a tap, which then interrupts this render instead of waiting.
+  const shouldRender = useDeferredValue(isLoaded);
+  return isLoaded && shouldRender ? (
+    <EarnContent program={program.data} earnings={earnings.data} counts={counts.data} />
+  ) : (
+    <EarningsFallback queries={[program, earnings, counts]} />
+  );
+}
+
+export function EarnScreen(): ReactElement {
+  const { t } = useTranslation();
+  const queryClient = useQueryClient();
   return (
     <Screen
       kind="tab"
       title={t("tabs.earn")}
-      onRefresh={() => Promise.all(queries.map((query) => query.refetch()))}
+      onRefresh={() => queryClient.refetchQueries({ queryKey: EARN_QUERY_PREFIX })}
     >
-      {program.isSuccess && earnings.isSuccess && counts.isSuccess ? (
-        <EarnContent program={program.data} earnings={earnings.data} counts={counts.data} />
-      ) : (
-        <EarningsFallback queries={queries} />
-      )}
+      <EarnLoader />
     </Screen>
   );
 }

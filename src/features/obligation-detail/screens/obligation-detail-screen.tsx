@@ -1,4 +1,4 @@
-import { type ReactElement, memo, useDeferredValue } from "react";
+import { type ReactElement, type ReactNode, memo, useDeferredValue } from "react";
 
 import { useTranslation } from "react-i18next";
 
@@ -40,12 +40,16 @@ const DetailSections = memo(function DetailSections({
   );
 });
 
+/** The balance and its actions render first, so a screen transition need not wait for the rest. */
+function DeferredSections({ item }: { item: ObligationItem }): ReactNode {
+  const deferredItem = useDeferredValue<ObligationItem | null>(item, null);
+  return deferredItem && <DetailSections item={deferredItem} />;
+}
+
 function ObligationDetail({ item }: { item: ObligationItem }): ReactElement {
   const { t } = useTranslation();
   const account = useAccount();
   const { obligation } = item;
-  // The balance and its actions render first, so a screen transition need not wait for the rest.
-  const deferredItem = useDeferredValue<ObligationItem | null>(item, null);
   const actions = listMenuActions(
     account,
     item,
@@ -72,7 +76,7 @@ function ObligationDetail({ item }: { item: ObligationItem }): ReactElement {
         <PrimaryActions item={item} />
         <FollowUpButton items={[item]} payee={obligation.payee} />
       </Column>
-      {deferredItem && <DetailSections item={deferredItem} />}
+      <DeferredSections item={item} />
     </Screen>
   );
 }

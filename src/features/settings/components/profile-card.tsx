@@ -16,7 +16,8 @@ import { isTextOversized } from "@/styles/text-scale";
 export function ProfileCard(): ReactElement {
   const { t } = useTranslation("settings");
   const { email } = useAccount();
-  const { displayName, isPremium } = useAccountState((state) => state.profile);
+  const displayName = useAccountState((state) => state.profile.displayName);
+  const isPremium = useAccountState((state) => state.profile.isPremium);
   const { screen, fontScale } = useUnistyles().rt;
   return (
     <Card variant="hero" onPress={() => router.navigate("/edit-name")} testID="profile-card">

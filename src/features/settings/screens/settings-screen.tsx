@@ -4,18 +4,16 @@ import { useTranslation } from "react-i18next";
 
 import { Screen } from "@/components/layout/screen";
 import { Section } from "@/components/ui/section";
-import { SwitchRow } from "@/components/ui/switch-row";
 import { usePinLock } from "@/features/pin-lock/hooks/use-pin-lock";
+import { HapticsRow } from "@/features/settings/components/haptics-row";
 import { LanguageRow } from "@/features/settings/components/language-row";
 import { LinkRow } from "@/features/settings/components/link-row";
 import { ProfileCard } from "@/features/settings/components/profile-card";
 import { SignOutButton } from "@/features/settings/components/sign-out-button";
 import { SyncRow } from "@/features/settings/components/sync-row";
-import { usePreferences } from "@/features/settings/hooks/use-preferences";
 
 export const SettingsScreen = memo(function SettingsScreen(): ReactElement {
   const { t } = useTranslation(["settings", "common", "pinLock"]);
-  const [profile, savePreferences] = usePreferences();
   const hasPin = usePinLock().record !== null;
   return (
     <Screen kind="tab" title={t("common:tabs.settings")}>
@@ -24,13 +22,7 @@ export const SettingsScreen = memo(function SettingsScreen(): ReactElement {
         <LinkRow icon="alarm-outline" title={t("links.reminders")} href="/reminder-settings" />
         <LinkRow icon="color-palette-outline" title={t("appearance.title")} href="/appearance" />
         <LanguageRow />
-        <SwitchRow
-          icon="pulse-outline"
-          title={t("haptics.title")}
-          subtitle={t("haptics.description")}
-          value={profile.hapticsOn}
-          onChange={(hapticsOn) => savePreferences({ hapticsOn })}
-        />
+        <HapticsRow />
       </Section>
       <Section title={t("sections.data")}>
         <SyncRow />
