@@ -19,6 +19,8 @@ export interface PaymentEntry extends Pick<Payment, "paidOn" | "createdAt"> {
   receipt: Receipt | undefined;
   /** What the payment adds to its month's `paidAmount`. */
   outgoingAmount: Centavos;
+  /** The entry's index before sorting. In that order, consecutive payments are adjacent in memory. */
+  storageIndex: number;
 }
 
 export interface MonthHeading {
@@ -48,6 +50,7 @@ export function listPaymentEntries(
         paidOn: internDate(payment.paidOn),
         createdAt: payment.createdAt,
         outgoingAmount: isOutgoingPayment(payment, obligation, userId) ? payment.amount : 0,
+        storageIndex: entries.length,
       });
     });
   });
@@ -55,7 +58,7 @@ export function listPaymentEntries(
     entries,
     (entry) => entry.paidOn,
     (left, right) => right.createdAt - left.createdAt,
-    "descending",
+    { dateOrder: "descending" },
   );
 }
 

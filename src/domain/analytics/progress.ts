@@ -1,4 +1,5 @@
 import { groupBy } from "@/domain/group-by";
+import { selectSoonestItems } from "@/domain/ledger/compare-items";
 import type { ObligationItem } from "@/domain/ledger/summary";
 import { getRegularInstallment } from "@/domain/ledger/terms";
 import type { Centavos } from "@/domain/money";
@@ -37,6 +38,12 @@ export interface ProgressModel {
   categories: CategoryProgress[];
 }
 
+function listDeadlines(items: readonly ObligationItem[]): DueEntry[] {
+  // Bounding the date spares the schedules of all later obligations.
+  const throughDate = selectSoonestItems(items, DEADLINE_COUNT).at(-1)?.summary.nextDue?.date;
+  return groupUnpaidDues(items, { limit: 1, throughDate }).slice(0, DEADLINE_COUNT);
+}
+
 function computeFigures(items: readonly ObligationItem[], userId: string): ProgressFigures {
   let totalAmount = 0;
   let interestAmount = 0;
@@ -69,7 +76,7 @@ function computeFigures(items: readonly ObligationItem[], userId: string): Progr
     progress: totalAmount === 0 ? 1 : Math.max(0, (totalAmount - remainingAmount) / totalAmount),
     debtCount,
     clearedCount,
-    deadlines: groupUnpaidDues(items, { limit: 1 }).slice(0, DEADLINE_COUNT),
+    deadlines: listDeadlines(items),
   };
 }
 

@@ -1,5 +1,5 @@
 import { compareStrings } from "@/domain/compare-strings";
-import { compareRows, listEffectiveRows, sortRows } from "@/domain/ledger/rows";
+import { compareSameDayRows, listEffectiveRows, sortRows } from "@/domain/ledger/rows";
 import type { ObligationItem } from "@/domain/ledger/summary";
 import { memoize } from "@/domain/memoize";
 import type { Centavos } from "@/domain/money";
@@ -132,7 +132,7 @@ export function exportPayments(source: ExportSource): Uint8Array {
   const rows = sortByDate(
     entries,
     ({ payment }) => payment.paidOn,
-    (left, right) => compareRows(left.payment, right.payment),
+    (left, right) => compareSameDayRows(left.payment, right.payment),
   ).map(({ payment, obligation }) => cellGetters.map((getCell) => getCell(payment, obligation)));
   return encodeCsv([Object.keys(columns), ...rows]);
 }

@@ -16,3 +16,19 @@ export function compareByNextDue(left: ObligationItem, right: ObligationItem): n
     compareStrings(left.obligation.id, right.obligation.id)
   );
 }
+
+/** Returns the first `count` of `items` by `compareByNextDue`, without sorting them all. */
+export function selectSoonestItems(
+  items: readonly ObligationItem[],
+  count: number,
+): ObligationItem[] {
+  const soonestItems: ObligationItem[] = [];
+  items.forEach((item) => {
+    let index = soonestItems.length;
+    while (index > 0 && compareByNextDue(item, soonestItems[index - 1]!) < 0) index--;
+    if (index === count) return;
+    soonestItems.splice(index, 0, item);
+    if (soonestItems.length > count) soonestItems.pop();
+  });
+  return soonestItems;
+}

@@ -28,6 +28,11 @@ export function listEffectiveRows<Row extends LedgerRow>(rows: readonly Row[]): 
 /** Ledger order: by `paidOn`, charges before credits, then by creation. */
 export function compareRows(left: LedgerRow, right: LedgerRow): number {
   if (left.paidOn !== right.paidOn) return left.paidOn < right.paidOn ? -1 : 1;
+  return compareSameDayRows(left, right);
+}
+
+/** Ledger order of two rows with equal `paidOn`. */
+export function compareSameDayRows(left: LedgerRow, right: LedgerRow): number {
   const isCharge = left.kind === "charge";
   if (isCharge !== (right.kind === "charge")) return isCharge ? -1 : 1;
   return (left.createdAt ?? 0) - (right.createdAt ?? 0) || compareStrings(left.id, right.id);
@@ -37,7 +42,7 @@ export function compareRows(left: LedgerRow, right: LedgerRow): number {
 export function sortRows<Row extends LedgerRow>(rows: readonly Row[]): readonly Row[] {
   for (let index = 1; index < rows.length; index++) {
     if (compareRows(rows[index - 1]!, rows[index]!) > 0)
-      return sortByDate(rows, (row) => row.paidOn, compareRows);
+      return sortByDate(rows, (row) => row.paidOn, compareSameDayRows);
   }
   return rows;
 }

@@ -18,6 +18,21 @@ describe("listHistoryEntries", () => {
     ]);
   });
 
+  it("gives the first sortedCount entries their final order, and omits none", () => {
+    const rows = [2, 3, 1].flatMap((createdAt) =>
+      ["2026-12-02", "2026-12-03", "2026-12-01"].map((paidOn) => ({ paidOn, createdAt })),
+    );
+    const { obligation, payments } = createRowContext({}, rows);
+    const history = { payments, receipts: [] };
+    const expected = listHistoryEntries(obligation, history, TODAY);
+    expect(expected.map(({ row }) => row.createdAt)).toEqual([3, 2, 1, 3, 2, 1, 3, 2, 1]);
+    for (let sortedCount = 1; sortedCount <= rows.length; sortedCount++) {
+      const entries = listHistoryEntries(obligation, history, TODAY, sortedCount);
+      expect(entries.slice(0, sortedCount)).toEqual(expected.slice(0, sortedCount));
+      expect(new Set(entries)).toEqual(new Set(expected));
+    }
+  });
+
   it("ends with the installments that were paid before entry", () => {
     const terms = {
       type: "installment",

@@ -1,14 +1,18 @@
 import type { CalendarDate } from "@/domain/calendar-date";
-import { computeLedger } from "@/domain/ledger/compute-ledger";
-import { collectVoidedIds, compareRows, sortRows } from "@/domain/ledger/rows";
+import { listInterestRows } from "@/domain/ledger/interest-rows";
+import { collectVoidedIds, compareSameDayRows } from "@/domain/ledger/rows";
 import { getRegularInstallment } from "@/domain/ledger/terms";
 import type { InterestRow, LedgerTerms } from "@/domain/ledger/types";
 import type { Centavos } from "@/domain/money";
 import type { Payment } from "@/domain/schemas/payment";
 import type { Receipt } from "@/domain/schemas/receipt";
+import { sortByDate } from "@/domain/sort-by-date";
 
 import { createReceiptLookup } from "./receipt-lookup";
 import { getCorrectionId } from "./row-ids";
+
+/** The entries that a screen can show before the user scrolls for more. */
+export const FIRST_PAGE_ENTRY_COUNT = 500;
 
 export interface StoredEntry {
   type: "stored";
@@ -28,23 +32,23 @@ interface PriorEntry {
   row: { id: string; amount: Centavos; installmentCount: number };
 }
 
-export type HistoryEntry = StoredEntry | InterestEntry | PriorEntry;
+type DatedEntry = StoredEntry | InterestEntry;
+export type HistoryEntry = DatedEntry | PriorEntry;
 
-/** Returns one entry per row of `sortedRows` that the history shows, in the same order. */
 function listStoredEntries(
-  sortedRows: readonly Payment[],
+  payments: readonly Payment[],
   receipts: readonly Receipt[],
-): StoredEntry[] {
+): DatedEntry[] {
   const findReceipt = createReceiptLookup(receipts);
-  const voidedIds = collectVoidedIds(sortedRows);
+  const voidedIds = collectVoidedIds(payments);
   let storedIds: ReadonlySet<string> | undefined;
   const entries: StoredEntry[] = [];
-  sortedRows.forEach((row) => {
+  payments.forEach((row) => {
     if (row.kind === "void") return;
     let state: StoredEntry["state"] = "effective";
     if (voidedIds?.has(row.id)) {
       if (row.reason === "statement") return;
-      storedIds ??= new Set(sortedRows.map(({ id }) => id));
+      storedIds ??= new Set(payments.map(({ id }) => id));
       state = storedIds.has(getCorrectionId(row.id)) ? "corrected" : "undone";
     }
     const receipt = state === "corrected" ? undefined : findReceipt(row.id);
@@ -53,36 +57,26 @@ function listStoredEntries(
   return entries;
 }
 
-/** Merges two lists that are in ledger order into one in the reverse order. */
-function mergeNewestFirst(
-  storedEntries: readonly StoredEntry[],
-  interestEntries: readonly InterestEntry[],
-): HistoryEntry[] {
-  const entries: HistoryEntry[] = [];
-  let interestIndex = 0;
-  storedEntries.forEach((entry) => {
-    for (
-      let next;
-      (next = interestEntries[interestIndex]) && compareRows(next.row, entry.row) < 0;
-      interestIndex++
-    )
-      entries.push(next);
-    entries.push(entry);
-  });
-  return entries.concat(interestEntries.slice(interestIndex)).reverse();
-}
-
-/** Lists stored and computed rows, newest first, without voids and replaced statement adjustments. */
+/**
+ * Lists stored and computed rows, newest first, without voids and replaced statement adjustments.
+ * With `sortedCount`, the entries from that index on are in no particular order within their date.
+ */
 export function listHistoryEntries(
   terms: LedgerTerms,
   { payments, receipts }: { payments: readonly Payment[]; receipts: readonly Receipt[] },
   today: CalendarDate,
+  sortedCount?: number,
 ): HistoryEntry[] {
-  const sortedRows = sortRows(payments);
-  const interestEntries = computeLedger(terms, sortedRows, today).interestRows.map(
-    (row): InterestEntry => ({ type: "interest", row: { ...row, id: `interest/${row.dueIndex}` } }),
+  const interestEntries = listInterestRows(terms, payments, today).map((row): InterestEntry => ({
+    type: "interest",
+    row: { ...row, id: `interest/${row.dueIndex}` },
+  }));
+  const entries: HistoryEntry[] = sortByDate(
+    listStoredEntries(payments, receipts).concat(interestEntries),
+    ({ row }) => row.paidOn,
+    (left, right) => compareSameDayRows(right.row, left.row),
+    { dateOrder: "descending", sortedCount },
   );
-  const entries = mergeNewestFirst(listStoredEntries(sortedRows, receipts), interestEntries);
   const installmentCount = terms.type === "installment" ? terms.priorInstallmentCount : 0;
   if (installmentCount) {
     const amount = installmentCount * getRegularInstallment(terms);

@@ -36,6 +36,8 @@ describe("payment history", () => {
     ["center", ["new"]],
     ["jun", ["shared"]],
     [".*", []],
+    ["ninadecember", []],
+    ["50ref", []],
   ])("filters by %j", (query, expected) => {
     expect(createPaymentSearch(entries)(query).map(({ payment }) => payment.id)).toEqual(expected);
   });

@@ -5,13 +5,10 @@ import {
   type Person,
   getNetDirection,
 } from "@/domain/counterparties/people";
-import { groupBy } from "@/domain/group-by";
 import type { ObligationItem } from "@/domain/ledger/summary";
 import { createTextMatcher } from "@/domain/search-text";
 
 type PeopleGroup = NetDirection | "unnamed";
-
-const GROUP_ORDER: readonly PeopleGroup[] = ["receivable", "unnamed", "payable", "even"];
 
 export type PeopleRow = { key: string; group: PeopleGroup } & (
   | { type: "heading" }
@@ -22,25 +19,25 @@ export type PeopleRow = { key: string; group: PeopleGroup } & (
 /** Lists the people and unnamed loans that match `query`, each group after its heading. */
 export function listPeopleRows({ people, unnamedItems }: PeopleModel, query: string): PeopleRow[] {
   const isMatch = createTextMatcher(query);
-  const personRows = people
-    .filter(({ key }) => isMatch(key))
-    .map((person): PeopleRow => ({
-      type: "person",
-      key: person.key,
-      group: getNetDirection(person),
-      person,
-    }));
-  const obligationRows = unnamedItems
-    .filter(({ obligation }) => isMatch(toPayeeKey(obligation.name)))
-    .map((item): PeopleRow => ({
-      type: "obligation",
-      key: item.obligation.id,
-      group: "unnamed",
-      item,
-    }));
-  const rowsByGroup = groupBy(personRows.concat(obligationRows), (row) => row.group);
-  return GROUP_ORDER.flatMap((group): PeopleRow[] => {
-    const rows = rowsByGroup.get(group);
-    return rows ? [{ type: "heading", key: group, group }, ...rows] : [];
+  // In display order.
+  const rowsByGroup: Record<PeopleGroup, PeopleRow[]> = {
+    receivable: [],
+    unnamed: [],
+    payable: [],
+    even: [],
+  };
+  people.forEach((person) => {
+    if (!isMatch(person.key)) return;
+    const group = getNetDirection(person);
+    rowsByGroup[group].push({ type: "person", key: person.key, group, person });
   });
+  unnamedItems.forEach((item) => {
+    const { id, name } = item.obligation;
+    if (isMatch(toPayeeKey(name)))
+      rowsByGroup.unnamed.push({ type: "obligation", key: id, group: "unnamed", item });
+  });
+  return Object.values(rowsByGroup).reduce((rows, groupRows) => {
+    const group = groupRows[0]?.group;
+    return group ? rows.concat({ type: "heading", key: group, group }, groupRows) : rows;
+  }, []);
 }

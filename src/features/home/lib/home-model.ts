@@ -3,8 +3,7 @@ import { type DueEntry, groupUnpaidDues } from "@/domain/analytics/due-entries";
 import { computeMonthlyBudget } from "@/domain/budget/monthly-budget";
 import { findShortfall } from "@/domain/budget/paydays";
 import { addDays } from "@/domain/calendar-date";
-import { compareByNextDue } from "@/domain/ledger/compare-items";
-import type { ObligationItem } from "@/domain/ledger/summary";
+import { selectSoonestItems } from "@/domain/ledger/compare-items";
 import { type AccountTotals, computeTotals } from "@/domain/totals";
 
 import { type BirdLine, selectBirdLine } from "./bird-line";
@@ -18,18 +17,6 @@ export interface HomeModel {
   birdLine: BirdLine;
 }
 
-/** Selects the first `NEXT_DUE_COUNT` of `items` without sorting them all. */
-function selectEarliest(items: readonly ObligationItem[]): ObligationItem[] {
-  const earliest: ObligationItem[] = [];
-  items.forEach((item) => {
-    const last = earliest[NEXT_DUE_COUNT - 1];
-    if (last && compareByNextDue(item, last) > 0) return;
-    earliest.push(item);
-    earliest.sort(compareByNextDue).splice(NEXT_DUE_COUNT);
-  });
-  return earliest;
-}
-
 export function buildHomeModel({ items, budgetEntries, userId, today }: AccountView): HomeModel {
   const totals = computeTotals(items, userId);
   const budget = computeMonthlyBudget(budgetEntries, totals, today);
@@ -37,7 +24,7 @@ export function buildHomeModel({ items, budgetEntries, userId, today }: AccountV
     ({ obligation, summary }) =>
       summary.nextDue && !obligation.archived && obligation.balanceType !== "receivable",
   );
-  const nextDueItems = selectEarliest(dueItems);
+  const nextDueItems = selectSoonestItems(dueItems, NEXT_DUE_COUNT);
   const birdLine = selectBirdLine({
     today,
     firstItem: nextDueItems[0],
