@@ -107,9 +107,14 @@ export class ShardStore {
     const loads: Promise<void>[] = [];
     for (const shard of shards) {
       if (this.contents.has(shard)) continue;
+      const generation = this.manifest.generations[shard];
+      if (generation === undefined) {
+        this.initializeShard(shard, []);
+        continue;
+      }
       const load =
         this.activeLoads.get(shard) ??
-        this.readShard(shard).finally(() => this.activeLoads.delete(shard));
+        this.readShard(shard, generation).finally(() => this.activeLoads.delete(shard));
       this.activeLoads.set(shard, load);
       loads.push(load);
     }
@@ -212,24 +217,26 @@ export class ShardStore {
     });
   }
 
-  private async readShard(shard: string): Promise<void> {
-    const generation = this.manifest.generations[shard];
-    const partKeys = generation === undefined ? [] : listPartKeys(this.keys, shard, generation);
+  private async readShard(shard: string, generation: number): Promise<void> {
+    const partKeys = listPartKeys(this.keys, shard, generation);
     const parts = await Promise.all(partKeys.map((key) => this.storage.getItem(key)));
-    const upserts =
-      generation === undefined ? [] : parseStoredValue(parts.join(""), recordListSchema);
-
-    const content: ShardContent = new Map();
-    applyMutation(content, { upserts });
-    this.deferredMutations.get(shard)?.forEach((mutation) => applyMutation(content, mutation));
-    this.deferredMutations.delete(shard);
-    this.contents.set(shard, content);
-    if (upserts) return;
+    const records = parseStoredValue(parts.join(""), recordListSchema);
+    this.initializeShard(shard, records ?? []);
+    if (records) return;
 
     partKeys.forEach((key) => this.quarantinedKeys.add(key));
     this.damagedShards.add(shard);
     this.dirtyShards.add(shard);
     this.onDamage();
+  }
+
+  /** Sets the content of `shard` to its stored `records` with the journal applied. */
+  private initializeShard(shard: string, records: readonly StoredRecord[]): void {
+    const content: ShardContent = new Map();
+    applyMutation(content, { upserts: records });
+    this.deferredMutations.get(shard)?.forEach((mutation) => applyMutation(content, mutation));
+    this.deferredMutations.delete(shard);
+    this.contents.set(shard, content);
   }
 
   /** Writes `contents` under an unused generation, and returns that generation for each shard. */

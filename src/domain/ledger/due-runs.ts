@@ -26,13 +26,13 @@ export function sumUnpaidDues(
   endIndex: number,
   field: "amount" | "unpaidAmount" = "unpaidAmount",
 ): Centavos {
-  return runs.reduce(
-    (sum, run) =>
-      run.unpaidAmount > 0 && run.firstIndex < endIndex
-        ? sum + run[field] * Math.min(run.count, endIndex - run.firstIndex)
-        : sum,
-    0,
-  );
+  let sum = 0;
+  for (let index = 0; index < runs.length; index++) {
+    const run = runs[index]!;
+    if (run.firstIndex >= endIndex) break;
+    if (run.unpaidAmount > 0) sum += run[field] * Math.min(run.count, endIndex - run.firstIndex);
+  }
+  return sum;
 }
 
 export function findFirstUnpaidRun(runs: readonly DueRun[]): DueRun | undefined {
