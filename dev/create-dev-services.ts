@@ -5,6 +5,8 @@ import { browserLocalPersistence, getReactNativePersistence } from "firebase/aut
 
 import { createCoreServices } from "@/services/create-core-services";
 import { createPhoneServices } from "@/services/create-phone-services";
+import type { EarningsServices } from "@/services/earnings/earnings-services";
+import type { FirebaseClient } from "@/services/firebase/firebase-client";
 import type { Services } from "@/services/services";
 
 import { createDevEarningsServices } from "./billing/earnings-services";
@@ -16,14 +18,11 @@ import { createBrowserSecurityServices } from "./browser/security-services";
 import { createBrowserUiServices } from "./browser/ui-services";
 import { connectToEmulators } from "./connect-emulators";
 import type { Endpoints } from "./endpoints";
+import { addRedundantListener } from "./listener-recovery/add-redundant-listener";
+import { createDocumentReader } from "./listener-recovery/create-document-reader";
+import { recoverMissedChanges } from "./listener-recovery/recover-missed-changes";
 
-/** The emulators and fake billing, with the real adapters on a phone and replacements in a browser. */
-export function createDevServices(endpoints: Endpoints): Services {
-  if (Platform.OS !== "web") {
-    const firebase = connectToEmulators(endpoints, getReactNativePersistence(AsyncStorage));
-    return { ...createPhoneServices(firebase), ...createDevEarningsServices(firebase) };
-  }
-  const firebase = connectToEmulators(endpoints, browserLocalPersistence);
+function createBrowserServices(firebase: FirebaseClient): Omit<Services, keyof EarningsServices> {
   return {
     ...createCoreServices(firebase),
     ...createBrowserUiServices(),
@@ -32,6 +31,20 @@ export function createDevServices(endpoints: Endpoints): Services {
     ...createBrowserReceiptServices(firebase),
     ...createBrowserBackupServices(firebase),
     ...createBrowserSecurityServices(firebase),
+  };
+}
+
+/** The emulators and fake billing, with the real adapters on a phone and replacements in a browser. */
+export function createDevServices(endpoints: Endpoints): Services {
+  const isBrowser = Platform.OS === "web";
+  const persistence = isBrowser ? browserLocalPersistence : getReactNativePersistence(AsyncStorage);
+  const firebase = connectToEmulators(endpoints, persistence);
+  const services = isBrowser ? createBrowserServices(firebase) : createPhoneServices(firebase);
+  const readDocuments = createDocumentReader(firebase.auth.app, endpoints);
+  return {
+    ...services,
     ...createDevEarningsServices(firebase),
+    database: recoverMissedChanges(services.database, readDocuments),
+    pushQueue: addRedundantListener(services.pushQueue, services.database),
   };
 }

@@ -1,7 +1,6 @@
 import {
   type DocumentSnapshot,
   type Firestore,
-  Timestamp,
   collection,
   deleteField,
   disableNetwork,
@@ -24,8 +23,16 @@ import {
 
 const LISTEN_OPTIONS = { includeMetadataChanges: true };
 
-function toRemoteDocument(snapshot: DocumentSnapshot): RemoteDocument {
+export function toRemoteDocument(snapshot: Pick<DocumentSnapshot, "id" | "data">): RemoteDocument {
   return { ...snapshot.data(), id: snapshot.id };
+}
+
+/** Returns the arguments of each `where` clause of `target`. */
+export function listFilters(target: RemoteQuery): Parameters<typeof where>[] {
+  const filters: Parameters<typeof where>[] = [[target.field, target.operator, target.value]];
+  if (target.syncedAfter !== undefined)
+    filters.push(["syncedAt", ">", new Date(target.syncedAfter)]);
+  return filters;
 }
 
 /** Maps Firestore's `permission-denied` to `PermissionDeniedError` and returns other errors as is. */
@@ -59,9 +66,7 @@ function subscribeToQuery(
   target: RemoteQuery,
   observer: RemoteObserver,
 ): () => void {
-  const constraints = [where(target.field, target.operator, target.value)];
-  if (target.syncedAfter !== undefined)
-    constraints.push(where("syncedAt", ">", Timestamp.fromMillis(target.syncedAfter)));
+  const constraints = listFilters(target).map((filter) => where(...filter));
   // The SDK reports a change once, possibly in a cached snapshot; hold it until the server confirms.
   const undeliveredChanges = new Map<string, DocumentSnapshot>();
   return onSnapshot(
