@@ -115,9 +115,8 @@ async function shareAsPayer(owner, member) {
     email: member.email,
     role: "payer",
   });
-  await member.client.callFunction(claimInvitesContract, {});
-  const [share] = await listDocuments("shares", "obligationId", owner.obligation.id);
-  await member.client.callFunction(acceptInvitesContract, { shareIds: [share.id] });
+  const { pendingShareIds } = await member.client.callFunction(claimInvitesContract, {});
+  await member.client.callFunction(acceptInvitesContract, { shareIds: pendingShareIds });
 }
 
 describe("deleteAccount", () => {

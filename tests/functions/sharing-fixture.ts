@@ -40,15 +40,21 @@ export async function createHousehold() {
       role: "payer",
       ...fields,
     });
-  /** Invites `user` and claims the invite. Resolves to the ids of the user's pending shares. */
+  /** Invites `user` and claims the invite. Resolves to the ids of the user's pending copies. */
   const deliverInvite = async (user = member, fields = {}) => {
     await sendInvite({ email: user.email, ...fields });
     return (await callAs(user, "claimInvites")).pendingShareIds;
   };
+  const listShares = () => listDocuments("shares", "ownerId", owner.userId);
+  /** Resolves to the owner's document of the share with `user` that has `status`. */
+  const findShare = async (status, user = member) =>
+    (await listShares()).find(
+      (share) => share.status === status && share.memberEmail === user.email,
+    )!;
   const addMember = async (user = member, role = "payer") => {
     const shareIds = await deliverInvite(user, { role });
     await callAs(user, "acceptInvites", { shareIds });
-    return shareIds[0];
+    return (await findShare("accepted", user)).id;
   };
   const billReference = adminFirestore.doc(`obligations/${bill.id}`);
 
@@ -65,7 +71,9 @@ export async function createHousehold() {
     addMember,
     readBill: async () => (await billReference.get()).data()!,
     readShare: async (id) => (await adminFirestore.doc(`shares/${id}`).get()).data()!,
-    listShares: () => listDocuments("shares", "ownerId", owner.userId),
+    listShares,
+    findShare,
+    listReceivedShares: () => listDocuments("shares", "memberId", member.userId),
     listPushes: (kind) => pushGateway.sentMessages.filter(({ payload }) => payload.kind === kind),
   };
 }

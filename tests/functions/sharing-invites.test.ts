@@ -91,20 +91,62 @@ describe("inviteMember", () => {
 
 describe("answering an invite", () => {
   it("requires a claim with the verified address", async () => {
-    const { member, stranger, sendInvite, callAs, listShares, readShare } = await createHousehold();
+    const { member, stranger, sendInvite, callAs, listShares, listReceivedShares } =
+      await createHousehold();
     await sendInvite();
     const shareIds = (await listShares()).map(({ id }) => id);
     const unverifiedMember = { ...member, isUnverified: true };
     await expectRefusal(callAs(unverifiedMember, "claimInvites"), "unverified_email");
     await expectRefusal(callAs(unverifiedMember, "acceptInvites", { shareIds }), "forbidden");
     expect(await callAs(stranger, "claimInvites")).toEqual({ pendingShareIds: [] });
-    expect(await readShare(shareIds[0])).not.toHaveProperty("memberId");
+    expect(await listReceivedShares()).toEqual([]);
 
-    expect(await callAs(member, "claimInvites")).toEqual({ pendingShareIds: shareIds });
-    expect(await readShare(shareIds[0])).toMatchObject({
-      memberId: member.userId,
-      status: "pending",
-    });
+    const { pendingShareIds } = await callAs(member, "claimInvites");
+    expect(await callAs(member, "claimInvites")).toEqual({ pendingShareIds });
+    expect(await listReceivedShares()).toMatchObject([
+      { id: pendingShareIds[0], status: "pending", ownerName: "Maria", obligationName: "Meralco" },
+    ]);
+  });
+
+  it("shows the owner nothing of a claim, and the invitee every change to the invite", async () => {
+    const { owner, member, sendInvite, callAs, listShares, listReceivedShares } =
+      await createHousehold();
+    await sendInvite();
+    const unclaimedShares = await listShares();
+    await callAs(member, "claimInvites");
+    expect(await listShares()).toEqual(unclaimedShares);
+
+    const shareId = unclaimedShares[0].id;
+    await callAs(owner, "changeShareRole", { shareId, role: "viewer" });
+    const [copy] = await listReceivedShares();
+    expect(copy).toMatchObject({ status: "pending", role: "viewer" });
+    await expectRefusal(callAs(owner, "revokeShare", { shareId: copy.id }), "forbidden");
+    await callAs(owner, "revokeShare", { shareId });
+    expect(await listReceivedShares()).toMatchObject([{ status: "revoked" }]);
+    await expectRefusal(callAs(member, "acceptInvites", { shareIds: [copy.id] }), "share_ended");
+    expect(JSON.stringify(await listShares())).not.toContain(member.userId);
+  });
+
+  it("accepts a stored invite that holds `memberId` itself, without making a copy", async () => {
+    const { member, sendInvite, callAs, findShare, listReceivedShares } = await createHousehold();
+    await sendInvite();
+    const { id } = await findShare("pending");
+    await adminFirestore.doc(`shares/${id}`).update({ memberId: member.userId });
+    expect(await callAs(member, "claimInvites")).toEqual({ pendingShareIds: [id] });
+    await callAs(member, "acceptInvites", { shareIds: [id] });
+    expect(await listReceivedShares()).toMatchObject([{ id, status: "accepted" }]);
+  });
+
+  it.each([
+    ["acceptInvites", "accepted"],
+    ["declineInvites", "declined"],
+  ])("ends the invitee's copy with %s", async (functionName, expectedStatus) => {
+    const { member, deliverInvite, callAs, listReceivedShares } = await createHousehold();
+    const shareIds = await deliverInvite();
+    const response = await callAs(member, functionName, { shareIds });
+    expect(await callAs(member, functionName, { shareIds })).toEqual(response);
+    const statuses = (await listReceivedShares()).map(({ status }) => status);
+    expect(statuses.sort()).toEqual([expectedStatus, "revoked"]);
   });
 
   it("grants the role once, without changing the obligation's revision", async () => {
@@ -134,13 +176,13 @@ describe("answering an invite", () => {
   });
 
   it("grants nothing after a decline or a revocation, but allows a new invite", async () => {
-    const { owner, member, deliverInvite, addMember, callAs, readBill, readShare } =
+    const { owner, member, deliverInvite, addMember, callAs, readBill, findShare } =
       await createHousehold();
     const [declinedId] = await deliverInvite();
     await callAs(member, "declineInvites", { shareIds: [declinedId] });
-    expect(await readShare(declinedId)).toMatchObject({ status: "declined" });
+    expect(await findShare("declined")).toMatchObject({ memberId: member.userId });
     const [revokedId] = await deliverInvite();
-    await callAs(owner, "revokeShare", { shareId: revokedId });
+    await callAs(owner, "revokeShare", { shareId: (await findShare("pending")).id });
     await expectRefusal(
       callAs(member, "acceptInvites", { shareIds: [declinedId, revokedId] }),
       "share_ended",
@@ -152,11 +194,12 @@ describe("answering an invite", () => {
   });
 
   it("leaves no access when it races a revocation", async () => {
-    const { owner, member, deliverInvite, callAs, readBill } = await createHousehold();
+    const { owner, member, deliverInvite, callAs, readBill, findShare } = await createHousehold();
     const shareIds = await deliverInvite();
+    const { id: shareId } = await findShare("pending");
     await Promise.allSettled([
       callAs(member, "acceptInvites", { shareIds }),
-      callAs(owner, "revokeShare", { shareId: shareIds[0] }),
+      callAs(owner, "revokeShare", { shareId }),
     ]);
     expect((await readBill()).memberIds ?? []).toEqual([]);
   });

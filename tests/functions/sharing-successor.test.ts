@@ -33,6 +33,18 @@ describe("the successor of a shared bill", () => {
     ]);
   });
 
+  it("receives a claimed invite, whose claim the owner still cannot see", async () => {
+    const { owner, member, bill, dependencies, deliverInvite, listShares, listReceivedShares } =
+      await createHousehold();
+    await deliverInvite();
+    const { successorId } = await seedSuccessor(owner);
+    await copySharesToSuccessor(dependencies, bill.id, successorId);
+    expect((await listReceivedShares()).filter(({ status }) => status === "pending")).toMatchObject(
+      [{ obligationId: successorId }],
+    );
+    expect(JSON.stringify(await listShares())).not.toContain(member.userId);
+  });
+
   it("does not readmit a member who left, when the trigger repeats", async () => {
     const { owner, member, bill, dependencies, addMember, callAs } = await createHousehold();
     await addMember();

@@ -1,5 +1,6 @@
 import { CallableError } from "@/domain/callable-contract";
 import { groupBy } from "@/domain/group-by";
+import { shareSchema } from "@/domain/schemas/share";
 import type {
   acceptInvitesContract,
   claimInvitesContract,
@@ -10,10 +11,11 @@ import type { CallableHandler } from "../create-callable";
 import { notifyUser } from "../push/push-gateway";
 import { stampSyncedAt } from "../stamp-synced-at";
 import { getPublicName } from "./copied-names";
+import { buildInviteeCopy, getInviteeCopyId } from "./share-documents";
 import { updateShares } from "./share-group";
 import { formatShareNames } from "./share-notices";
 
-/** Binds the pending invites of the caller's verified address, which lets the caller read them. */
+/** Gives the caller a copy of each pending invite to their verified address, and returns their ids. */
 export const claimInvites: CallableHandler<typeof claimInvitesContract> = async (
   { firestore },
   caller,
@@ -25,12 +27,19 @@ export const claimInvites: CallableHandler<typeof claimInvitesContract> = async 
     .where("status", "==", "pending");
   return firestore.runTransaction(async (transaction) => {
     const { docs } = await transaction.get(query);
-    const invites = docs.filter((invite) => (invite.get("memberId") ?? caller.uid) === caller.uid);
-    for (const invite of invites) {
-      if (!invite.get("memberId"))
-        transaction.update(invite.ref, stampSyncedAt({ memberId: caller.uid }));
-    }
-    return { pendingShareIds: invites.map(({ id }) => id) };
+    if (docs.length === 0) return { pendingShareIds: [] };
+    const copies = await transaction.getAll(
+      ...docs.map(({ id }) => firestore.doc(`shares/${getInviteeCopyId(id)}`)),
+    );
+    const pendingShareIds = docs.flatMap((invite, index) => {
+      // A stored invite may hold `memberId` itself, in which case it needs no copy.
+      const claim = invite.get("memberId") ? invite : copies[index]!;
+      if (claim.exists) return claim.get("memberId") === caller.uid ? claim.id : [];
+      const copy = buildInviteeCopy({ ...shareSchema.parse(invite.data()), memberId: caller.uid });
+      transaction.create(claim.ref, stampSyncedAt(copy));
+      return claim.id;
+    });
+    return { pendingShareIds };
   });
 };
 

@@ -7,6 +7,7 @@ import type { Obligation } from "@/domain/schemas/obligation";
 import { type Share, shareSchema } from "@/domain/schemas/share";
 
 import { stampSyncedAt } from "../stamp-synced-at";
+import { getInviteeCopyId, mergeShareDocuments, splitShareDocuments } from "./share-documents";
 
 /** A transaction's working copy of one obligation's shares. `shares` and `memberNames` are mutable. */
 export interface ShareGroup {
@@ -33,19 +34,22 @@ async function loadShareGroup(
     firestore.collection("shares").where("obligationId", "==", obligationId),
   );
   const obligation = obligationSnapshot.data() as Obligation | undefined;
-  const storedShares = docs.map((snapshot) => shareSchema.parse(snapshot.data()));
+  const documentsById = new Map(
+    docs.map((snapshot) => [snapshot.id, shareSchema.parse(snapshot.data())]),
+  );
   const group: ShareGroup = {
     obligation,
-    shares: structuredClone(storedShares),
+    shares: mergeShareDocuments(documentsById),
     memberNames: { ...obligation?.memberNames },
     creationTimes: new Map(docs.map(({ id, createTime }) => [id, createTime.toMillis()])),
   };
 
   const writeChanges = (): void => {
-    group.shares.forEach((share, index) => {
-      if (!isDeepStrictEqual(share, storedShares[index]))
-        transaction.set(firestore.doc(`shares/${share.id}`), stampSyncedAt(share));
-    });
+    for (const document of group.shares.flatMap((share) =>
+      splitShareDocuments(share, documentsById),
+    ))
+      if (!isDeepStrictEqual(document, documentsById.get(document.id)))
+        transaction.set(firestore.doc(`shares/${document.id}`), stampSyncedAt(document));
     if (!obligation) return;
     const { memberIds = [], payerIds = [], memberNames = {} } = obligation;
     const accessFields = {
@@ -89,7 +93,10 @@ export function updateShareGroup<Result>(
   return updateShareGroups(firestore, [obligationId], ([group]) => mutate(group!));
 }
 
-/** Runs `mutate` on each of `shareIds` in one transaction. Refuses unless `userId` is `party` of all. */
+/**
+ * Runs `mutate`, in one transaction, on each share that `shareIds` names directly or by its invitee's
+ * copy. Refuses unless `userId` is `party` of all.
+ */
 export async function updateShares<Result>(
   firestore: Firestore,
   shareIds: readonly string[],
@@ -103,7 +110,9 @@ export async function updateShares<Result>(
   const obligationIds = snapshots.map((snapshot): string => snapshot.get("obligationId"));
   return updateShareGroups(firestore, obligationIds, (groups) =>
     groups.flatMap((group) =>
-      group.shares.filter(({ id }) => shareIds.includes(id)).map((share) => mutate(share, group)),
+      group.shares
+        .filter(({ id }) => shareIds.includes(id) || shareIds.includes(getInviteeCopyId(id)))
+        .map((share) => mutate(share, group)),
     ),
   );
 }

@@ -1,7 +1,8 @@
 import { HISTORY_COLLECTIONS, WRITABLE_COLLECTIONS } from "@/data/store/tables";
 
+import { buildInviteeCopy } from "../../../functions/src/sharing/share-documents";
 import { INVITED_EMAIL } from "../support/actors";
-import { buildReceipt, buildRow } from "../support/fixtures";
+import { BASE_DOCUMENTS, buildReceipt, buildRow } from "../support/fixtures";
 import { buildGetRequest, buildGroupListRequest, buildListRequest } from "../support/requests";
 import { type RulesCase, indexRecords } from "../support/rules-case";
 import { MATRIX_CASES } from "./access-matrix";
@@ -24,6 +25,8 @@ const REVOKED_HISTORY = {
   ...indexRecords("payments", buildRow("revoked")),
   ...indexRecords("receipts", buildReceipt("revoked", { id: "revoked-receipt" })),
 };
+
+const INVITEE_COPY = buildInviteeCopy(BASE_DOCUMENTS["shares/pending"]);
 
 export const READ_CASES: RulesCase[] = [
   ...Array.from(new Set(MATRIX_CASES.map(({ collection }) => collection)), (collection) =>
@@ -62,6 +65,17 @@ export const READ_CASES: RulesCase[] = [
     buildGetCase(actor, `shares/${actor}`, true),
     buildListCase(actor, "shares", true, ["memberId", "==", actor], CURSOR_FILTER),
   ]),
+  // The owner gets the same refusal whether or not the invitee's copy exists.
+  ...["pending", "owner"].map((actor) =>
+    buildGetCase(
+      actor,
+      `shares/${INVITEE_COPY.id}`,
+      actor === "pending",
+      indexRecords("shares", INVITEE_COPY),
+    ),
+  ),
+  buildGetCase("owner", "shares/absent", false),
+  buildListCase("owner", "shares", false, ["ownerId", "==", INVITEE_COPY.ownerId]),
   buildGetCase("unverified", "shares/unverified", false),
   buildListCase("unverified", "shares", false, ["memberEmail", "==", INVITED_EMAIL]),
   buildListCase("payer", "shares", false, ["obligationId", "==", "bill"]),
