@@ -14,7 +14,7 @@ import {
   listNotifications,
   setNotificationPermissions,
 } from "./support/reminders";
-import { signOut, waitUntilSynced } from "./support/settings";
+import { openSetting, signOut, waitUntilSynced } from "./support/settings";
 
 const WATER_BILL = { name: "Water", startBalance: 48_000, dueDate: "2027-01-08" };
 const ALERT_TEXT = "₱480 is due tomorrow, Jan 8.";
@@ -126,6 +126,21 @@ test("an alert's actions snooze it and open Record payment, offline", async ({ p
   await expect
     .poll(async () => (await listNotifications(page, "pending"))[0]?.body)
     .toBe("₱480 is due on Mon, Feb 8.");
+});
+
+test("the tray's buttons follow the language, also after a reload", async ({ page }) => {
+  await signInWithReminder(page);
+  await page.clock.fastForward("30:00");
+  const buttons = getTray(page).getByRole("button");
+  await expect(buttons).toHaveText([/Water/, "Close", "Record payment", "Snooze 1 hour"]);
+
+  await openSetting(page, /^Language/);
+  await page.getByRole("radio", { name: "Filipino" }).click();
+  const expectedLabels = [/Water/, "Isara", "Itala ang bayad", "I-snooze nang 1 oras"];
+  await expect(buttons).toHaveText(expectedLabels);
+  await page.reload();
+  await expect(getText(page, "Naka-sync na lahat")).toBeVisible();
+  await expect(buttons).toHaveText(expectedLabels);
 });
 
 test("the editor previews, validates and asks for permission; the inbox works without it", async ({

@@ -1,3 +1,6 @@
+import { shallow } from "zustand/vanilla/shallow";
+
+import { i18n } from "@/lib/i18n";
 import type {
   NotificationRequest,
   NotificationResponse,
@@ -54,7 +57,13 @@ export function createBrowserScheduler(): NotificationScheduler {
     },
     requestPermission: async () => updateSystemState({ status: readSystemState().promptResult }),
     requestExactAlarms: async () => updateSystemState({ allowsExactAlarms: true }),
-    applyLabels: async (labels) => updateSystemState({ labels }),
+    async applyLabels(appLabels) {
+      const labels = { ...appLabels, dismiss: i18n.t("actions.close") };
+      // Replacing the tray would drop a press in progress.
+      if (shallow(labels, readSystemState().labels)) return;
+      updateSystemState({ labels });
+      refreshTray();
+    },
     listPending: async () => readSystemState().pending,
     async scheduleNotification(request) {
       const pending = [...omitRequest(readSystemState().pending, request.id), request];

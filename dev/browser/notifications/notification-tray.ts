@@ -37,17 +37,17 @@ function createElement<Tag extends keyof HTMLElementTagNameMap>(
 export function renderTray({ delivered, labels }: SystemState, onPress: TrayHandler): void {
   document.getElementById(FRAME_ID)?.remove();
   const request = delivered.at(-1);
-  if (!request) return;
+  if (!request || !labels) return;
 
   const createButton = (textContent: string, action?: NotificationResponse["action"]): Node =>
     createElement("button", { textContent, onclick: () => onPress(request, action) });
   const actionRow = createElement("div");
-  if (labels && request.subject.kind === "due")
+  if (request.subject.kind === "due")
     actionRow.append(...NOTIFICATION_ACTIONS.map((action) => createButton(labels[action], action)));
   const content = createElement("main");
   content.append(
     createButton(`${request.title}\n${request.body}`, "open"),
-    createButton(delivered.length > 1 ? `Dismiss (${delivered.length})` : "Dismiss"),
+    createButton(delivered.length > 1 ? `${labels.dismiss} (${delivered.length})` : labels.dismiss),
     actionRow,
   );
 

@@ -11,7 +11,7 @@ export const SYSTEM_STATE_KEY = "siloy-dev/notifications";
 export interface SystemState extends NotificationPermissions {
   /** The status that a permission request results in. */
   promptResult: "granted" | "denied";
-  labels?: NotificationLabels;
+  labels?: NotificationLabels & { dismiss: string };
   pending: NotificationRequest[];
   /** The notifications in the tray, oldest first. */
   delivered: NotificationRequest[];
