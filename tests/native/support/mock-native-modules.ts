@@ -1,6 +1,15 @@
 import { NativeModules } from "react-native";
 
-import { keychain, openPickerDialog, pendingNotifications, pickDocument } from "./device-state";
+import {
+  biometricsModule,
+  imagePickerModule,
+  keychain,
+  manipulateImage,
+  openPickerDialog,
+  openShareSheet,
+  pendingNotifications,
+  pickDocument,
+} from "./device-state";
 
 // The libraries' own mocks.
 jest.mock("@react-native-async-storage/async-storage", () =>
@@ -78,6 +87,10 @@ Object.assign(globalThis.expo.modules, {
   },
   ExpoNetwork: {},
   ExpoDocumentPicker: { getDocumentAsync: pickDocument },
+  ExpoSharing: { shareAsync: openShareSheet },
+  ExpoLocalAuthentication: biometricsModule,
+  ExponentImagePicker: imagePickerModule,
+  ExpoImageManipulator: { manipulate: manipulateImage },
   ExpoSecureStore: {
     getValueWithKeyAsync: async (key) => keychain.get(key) ?? null,
     setValueWithKeyAsync: async (value, key) => keychain.set(key, value),
