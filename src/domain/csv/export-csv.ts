@@ -8,7 +8,7 @@ import type { Payment } from "@/domain/schemas/payment";
 import { sortByDate } from "@/domain/sort-by-date";
 
 import { type ImportField, PAYMENT_ID_HEADER, getFieldHeader } from "./columns";
-import { formatHistory, formatTermChanges } from "./list-cells";
+import { countHistoryCells, formatHistory, formatTermChanges } from "./list-cells";
 import {
   BASIS_VOCABULARY,
   CATEGORY_VOCABULARY,
@@ -85,23 +85,31 @@ const OBLIGATION_COLUMNS: [header: string, getCell: GetCell][] = [
 
 /** Returns a CSV file of the user's own obligations, oldest first, which the importer reads back. */
 export function exportObligations({ userId, items, getHistory }: ExportSource): Uint8Array {
-  const rows = items
+  const entries = items
     .filter(({ obligation }) => obligation.ownerId === userId)
     .sort(
       ({ obligation: left }, { obligation: right }) =>
         left.createdAt - right.createdAt || compareStrings(left.name, right.name),
     )
-    .map(({ obligation, summary }) => {
-      const payments = listEffectiveRows(getHistory(obligation.id).payments);
-      return OBLIGATION_COLUMNS.map(([, getCell]) => getCell(obligation, summary)).concat(
-        formatHistory(sortRows(payments)),
-      );
-    });
+    .map((item) => ({
+      item,
+      payments: listEffectiveRows(getHistory(item.obligation.id).payments),
+    }));
+  const longestRowCount = entries.reduce(
+    (count, { payments }) => Math.max(count, payments.length),
+    1,
+  );
   const headers = Array.from(
-    { length: Math.max(OBLIGATION_COLUMNS.length + 1, ...rows.map((row) => row.length)) },
+    { length: OBLIGATION_COLUMNS.length + countHistoryCells(longestRowCount) },
     (_, index) => OBLIGATION_COLUMNS[index]?.[0] ?? getFieldHeader("history"),
   );
-  return encodeCsv([headers, ...rows.map((row) => headers.map((_, index) => row[index]))]);
+  const cellGetters = OBLIGATION_COLUMNS.map(([, getCell]) => getCell);
+  return encodeCsv(headers, entries, ({ item: { obligation, summary }, payments }) => {
+    const row = cellGetters
+      .map((getCell) => getCell(obligation, summary))
+      .concat(formatHistory(sortRows(payments)));
+    return headers.map((_, index) => row[index]);
+  });
 }
 
 /** Returns a CSV file of the rows in effect on the user's obligations, and the user's on shared ones. */
@@ -129,10 +137,12 @@ export function exportPayments(source: ExportSource): Uint8Array {
       .filter(({ recordedBy }) => obligation.ownerId === userId || recordedBy === userId)
       .map((payment) => ({ payment, obligation })),
   );
-  const rows = sortByDate(
+  const sortedEntries = sortByDate(
     entries,
     ({ payment }) => payment.paidOn,
     (left, right) => compareSameDayRows(left.payment, right.payment),
-  ).map(({ payment, obligation }) => cellGetters.map((getCell) => getCell(payment, obligation)));
-  return encodeCsv([Object.keys(columns), ...rows]);
+  );
+  return encodeCsv(Object.keys(columns), sortedEntries, ({ payment, obligation }) =>
+    cellGetters.map((getCell) => getCell(payment, obligation)),
+  );
 }

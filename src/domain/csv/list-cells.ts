@@ -24,13 +24,17 @@ function parseCentavos(text: string): number {
   return result.ok ? result.centavos : NaN;
 }
 
+export function countHistoryCells(entryCount: number): number {
+  return Math.ceil(entryCount / ENTRIES_PER_CELL);
+}
+
 /** Returns as many cells as `entries` need, such as `2027-01-05 payment 1000.00 / …`. */
 export function formatHistory(entries: readonly HistoryEntry[]): string[] {
   const texts = entries.map(
     ({ paidOn, kind, amount, reason }) =>
       `${paidOn} ${kind} ${formatPesos(amount)}${reason ? ` ${reason}` : ""}`,
   );
-  return Array.from({ length: Math.ceil(texts.length / ENTRIES_PER_CELL) }, (_, index) =>
+  return Array.from({ length: countHistoryCells(texts.length) }, (_, index) =>
     texts.slice(index * ENTRIES_PER_CELL, (index + 1) * ENTRIES_PER_CELL).join(ENTRY_SEPARATOR),
   );
 }
