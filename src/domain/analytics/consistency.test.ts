@@ -21,7 +21,7 @@ import { buildCalendarMonth } from "./calendar-month";
 import { sumDueEntries } from "./due-entries";
 import { buildMonthlyAnalytics } from "./monthly-analytics";
 import { listMonthsThrough } from "./months";
-import { insertMonthHeadings, listPaymentEntries } from "./payment-history";
+import { buildPaymentHistory, listPaymentRows } from "./payment-history";
 import { buildProgress } from "./progress";
 
 const userArbitrary = fc.constantFrom(USER_ID, USER_ID, USER_ID, "partner");
@@ -86,8 +86,8 @@ describe("screen models", () => {
         const { budget } = buildBudgetOverview(account);
         const analytics = buildMonthlyAnalytics(account, account.getHistory, month);
         const progress = buildProgress(account);
-        const history = insertMonthHeadings(
-          listPaymentEntries(account.items, account.getHistory, USER_ID),
+        const history = listPaymentRows(
+          buildPaymentHistory(account.items, account.getHistory, USER_ID),
         );
 
         expect(budget.dueAmount).toBe(home.dueThisMonthAmount);

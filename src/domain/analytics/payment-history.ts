@@ -12,15 +12,23 @@ import { sortByDate } from "@/domain/sort-by-date";
 import type { HistoryLookup } from "./account-view";
 import { isOutgoingPayment } from "./outgoing-payment";
 
-/** It repeats the fields by which entries are sorted, since stored rows are scattered in memory. */
-export interface PaymentEntry extends Pick<Payment, "paidOn" | "createdAt"> {
+export interface PaymentEntry {
   payment: Payment;
   obligation: Obligation;
   receipt: Receipt | undefined;
-  /** What the payment adds to its month's `paidAmount`. */
-  outgoingAmount: Centavos;
-  /** The entry's index before sorting. In that order, consecutive payments are adjacent in memory. */
-  storageIndex: number;
+}
+
+/**
+ * `entries` are in storage order. What is read in date order is kept in compact arrays parallel to
+ * them, because visiting the stored rows in that order misses the CPU cache on each.
+ */
+export interface PaymentHistory {
+  entries: PaymentEntry[];
+  dates: CalendarDate[];
+  /** What each entry adds to its month's `paidAmount`. */
+  outgoingAmounts: Centavos[];
+  /** The indexes of `entries`, newest first. */
+  sortedIndexes: number[];
 }
 
 export interface MonthHeading {
@@ -29,51 +37,55 @@ export interface MonthHeading {
   paidAmount: Centavos;
 }
 
-/** Lists the payments in effect on all of `items`, by anyone, newest first. */
-export function listPaymentEntries(
+export type PaymentRow = MonthHeading | PaymentEntry;
+
+/** Collects the payments in effect on all of `items`, by anyone. */
+export function buildPaymentHistory(
   items: readonly ObligationItem[],
   getHistory: HistoryLookup,
   userId: string,
-): PaymentEntry[] {
+): PaymentHistory {
   const entries: PaymentEntry[] = [];
-  // Each stored row has its own copy of its date; comparing one shared string stays in the CPU cache.
+  const dates: CalendarDate[] = [];
+  const outgoingAmounts: Centavos[] = [];
+  const creationTimes: number[] = [];
+  // Each stored row has its own copy of its date.
   const internDate = memoize((date: CalendarDate) => date);
   items.forEach(({ obligation }) => {
     const { payments, receipts } = getHistory(obligation.id);
     const findReceipt = createReceiptLookup(receipts);
     listEffectiveRows(payments).forEach((payment) => {
       if (payment.kind !== "payment") return;
-      entries.push({
-        payment,
-        obligation,
-        receipt: findReceipt(payment.id),
-        paidOn: internDate(payment.paidOn),
-        createdAt: payment.createdAt,
-        outgoingAmount: isOutgoingPayment(payment, obligation, userId) ? payment.amount : 0,
-        storageIndex: entries.length,
-      });
+      entries.push({ payment, obligation, receipt: findReceipt(payment.id) });
+      dates.push(internDate(payment.paidOn));
+      outgoingAmounts.push(isOutgoingPayment(payment, obligation, userId) ? payment.amount : 0);
+      creationTimes.push(payment.createdAt);
     });
   });
-  return sortByDate(
-    entries,
-    (entry) => entry.paidOn,
-    (left, right) => right.createdAt - left.createdAt,
+  const sortedIndexes = sortByDate(
+    entries.map((_, index) => index),
+    (index) => dates[index]!,
+    (left, right) => creationTimes[right]! - creationTimes[left]!,
     { dateOrder: "descending" },
   );
+  return { entries, dates, outgoingAmounts, sortedIndexes };
 }
 
-/** Inserts a heading before each month of the sorted `entries`. */
-export function insertMonthHeadings(
-  entries: readonly PaymentEntry[],
-): (MonthHeading | PaymentEntry)[] {
-  const rows: (MonthHeading | PaymentEntry)[] = [];
+/** Lists the entries newest first, each month after its heading. `matches` selects them by index. */
+export function listPaymentRows(
+  { entries, dates, outgoingAmounts, sortedIndexes }: PaymentHistory,
+  matches?: readonly boolean[],
+): PaymentRow[] {
+  const rows: PaymentRow[] = [];
   let heading: MonthHeading | undefined;
-  entries.forEach((entry) => {
+  sortedIndexes.forEach((index) => {
+    if (matches && !matches[index]) return;
+    const date = dates[index]!;
     // A date sorts after its own month, so only one of an earlier month sorts before the heading's.
-    if (!heading || entry.paidOn < heading.month)
-      rows.push((heading = { month: getMonth(entry.paidOn), paidAmount: 0 }));
-    heading.paidAmount += entry.outgoingAmount;
-    rows.push(entry);
+    if (!heading || date < heading.month)
+      rows.push((heading = { month: getMonth(date), paidAmount: 0 }));
+    heading.paidAmount += outgoingAmounts[index]!;
+    rows.push(entries[index]!);
   });
   return rows;
 }

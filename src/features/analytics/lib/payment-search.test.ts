@@ -1,6 +1,6 @@
 import { describe, expect, it } from "vitest";
 
-import { listPaymentEntries } from "@/domain/analytics/payment-history";
+import { buildPaymentHistory } from "@/domain/analytics/payment-history";
 
 import { USER_ID, buildAccountView } from "../../../../tests/support/account-view";
 import { buildObligation, buildPayment } from "../../../../tests/support/records";
@@ -20,11 +20,17 @@ const { items, getHistory } = buildAccountView({
   ],
   receipts: [{ id: "photo", paymentId: "old", obligationId: loan.id, createdAt: 1 }],
 });
-const entries = listPaymentEntries(items, getHistory, USER_ID);
+const history = buildPaymentHistory(items, getHistory, USER_ID);
+const searchEntries = (query) =>
+  createPaymentSearch(history)(query).filter((row) => "payment" in row);
 
 describe("payment history", () => {
   it("attaches each receipt to its payment", () => {
-    expect(entries.map(({ receipt }) => receipt?.id)).toEqual([undefined, undefined, "photo"]);
+    expect(searchEntries("").map(({ receipt }) => receipt?.id)).toEqual([
+      undefined,
+      undefined,
+      "photo",
+    ]);
   });
 
   it.each([
@@ -39,6 +45,6 @@ describe("payment history", () => {
     ["ninadecember", []],
     ["50ref", []],
   ])("filters by %j", (query, expected) => {
-    expect(createPaymentSearch(entries)(query).map(({ payment }) => payment.id)).toEqual(expected);
+    expect(searchEntries(query).map(({ payment }) => payment.id)).toEqual(expected);
   });
 });

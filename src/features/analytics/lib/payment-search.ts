@@ -1,4 +1,8 @@
-import type { PaymentEntry } from "@/domain/analytics/payment-history";
+import {
+  type PaymentHistory,
+  type PaymentRow,
+  listPaymentRows,
+} from "@/domain/analytics/payment-history";
 import { type CalendarDate, type CalendarMonth, getMonth } from "@/domain/calendar-date";
 import { memoize } from "@/domain/memoize";
 import type { Centavos } from "@/domain/money";
@@ -16,7 +20,7 @@ function toSearchText(text: string): string {
 }
 
 /** Payments repeat most of their values, so each distinct value is formatted and normalised once. */
-function listSearchTexts(entries: readonly PaymentEntry[]): string[] {
+function listSearchTexts({ entries, dates }: PaymentHistory): string[] {
   const getMemberText = memoize(toSearchText);
   const getObligationText = memoize(({ name, payee = "" }: Obligation) =>
     toSearchText(`${name} ${payee}`),
@@ -25,40 +29,22 @@ function listSearchTexts(entries: readonly PaymentEntry[]): string[] {
   const getMonthText = memoize((month: CalendarMonth) => toSearchText(formatMonth(month)));
   const getDateText = memoize((date: CalendarDate) => getMonthText(getMonth(date)));
   const getAmountText = memoize((amount: Centavos) => `${(amount / 100).toFixed(2)} `);
-  return entries.map(({ payment: { amount, method, note, recordedBy }, obligation, paidOn }) => {
+  return entries.map(({ payment: { amount, method, note, recordedBy }, obligation }, index) => {
     const memberName = obligation.memberNames?.[recordedBy];
-    let text = getObligationText(obligation) + getDateText(paidOn) + getAmountText(amount);
+    let text = getObligationText(obligation) + getDateText(dates[index]!) + getAmountText(amount);
     if (method) text += getMethodText(method);
     if (memberName) text += getMemberText(memberName);
     return note ? text + toSearchText(note) : text;
   });
 }
 
-interface SearchIndex {
-  /** In storage order, in which reading the payments stays in the CPU cache. */
-  texts: string[];
-  /** The index in `texts` of each entry. */
-  textIndexes: number[];
-}
-
-function buildSearchIndex(entries: readonly PaymentEntry[]): SearchIndex {
-  const unsortedEntries = entries.slice();
-  const textIndexes = entries.map((entry) => {
-    unsortedEntries[entry.storageIndex] = entry;
-    return entry.storageIndex;
-  });
-  return { texts: listSearchTexts(unsortedEntries), textIndexes };
-}
-
-/** Returns a filter by query of a whole `listPaymentEntries` result. The first query builds the index. */
-export function createPaymentSearch(
-  entries: readonly PaymentEntry[],
-): (query: string) => readonly PaymentEntry[] {
-  let searchIndex: SearchIndex | undefined;
+/** Returns a function that lists the rows that match a query. The first query builds the search texts. */
+export function createPaymentSearch(history: PaymentHistory): (query: string) => PaymentRow[] {
+  let searchTexts: string[] | undefined;
   return (query) => {
-    if (query === "") return entries;
-    const { texts, textIndexes } = (searchIndex ??= buildSearchIndex(entries));
-    const matches = texts.map(createTextMatcher(query.replace(AMOUNT_PUNCTUATION, "")));
-    return entries.filter((_, index) => matches[textIndexes[index]!]);
+    if (query === "") return listPaymentRows(history);
+    searchTexts ??= listSearchTexts(history);
+    const isMatch = createTextMatcher(query.replace(AMOUNT_PUNCTUATION, ""));
+    return listPaymentRows(history, searchTexts.map(isMatch));
   };
 }

@@ -9,7 +9,7 @@ import { ListScreen } from "@/components/layout/list-screen";
 import { EmptyState, LoadingState } from "@/components/layout/screen-states";
 import { useAccount, useAccountState } from "@/data/hooks/use-account";
 import { useAllHistories } from "@/data/hooks/use-history";
-import { insertMonthHeadings, listPaymentEntries } from "@/domain/analytics/payment-history";
+import { buildPaymentHistory } from "@/domain/analytics/payment-history";
 import { formatAmount } from "@/domain/money";
 import { AccountEmptyState } from "@/features/analytics/components/account-empty-state";
 import { GroupHeading } from "@/features/analytics/components/group-heading";
@@ -37,15 +37,16 @@ export function PaymentHistoryScreen(): ReactElement {
   const { value: getHistory, error } = useAllHistories();
   const [query, setQuery] = useState("");
   const deferredQuery = useDeferredValue(query);
-  const searchPayments = useMemo(
-    () => createPaymentSearch(getHistory ? listPaymentEntries(items, getHistory, userId) : []),
+  const history = useMemo(
+    () => getHistory && buildPaymentHistory(items, getHistory, userId),
     [items, getHistory, userId],
   );
+  const searchPayments = useMemo(() => history && createPaymentSearch(history), [history]);
   const rows = useMemo(
-    () => insertMonthHeadings(searchPayments(deferredQuery)),
+    () => searchPayments?.(deferredQuery) ?? [],
     [searchPayments, deferredQuery],
   );
-  const hasPayments = searchPayments("").length > 0;
+  const hasPayments = history !== undefined && history.entries.length > 0;
 
   return (
     <ListScreen

@@ -1,8 +1,8 @@
 import type { HistoryLookup } from "@/domain/analytics/account-view";
 import {
   type PaymentEntry,
-  insertMonthHeadings,
-  listPaymentEntries,
+  buildPaymentHistory,
+  listPaymentRows,
 } from "@/domain/analytics/payment-history";
 import type { CalendarMonth } from "@/domain/calendar-date";
 import { type Person, sortPersonItems } from "@/domain/counterparties/people";
@@ -26,9 +26,11 @@ export function listPersonDetailRows(
   sortPersonItems(person).forEach((item) =>
     rows.push({ type: "obligation", key: item.obligation.id, item }),
   );
-  const entries = getHistory ? listPaymentEntries(person.items, getHistory, userId) : [];
-  if (entries.length === 0) rows.push({ type: "historyPlaceholder", key: "" });
-  insertMonthHeadings(entries).forEach((entry) =>
+  const paymentRows = getHistory
+    ? listPaymentRows(buildPaymentHistory(person.items, getHistory, userId))
+    : [];
+  if (paymentRows.length === 0) rows.push({ type: "historyPlaceholder", key: "" });
+  paymentRows.forEach((entry) =>
     rows.push(
       "month" in entry
         ? { type: "monthHeading", key: entry.month, month: entry.month }
