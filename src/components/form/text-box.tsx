@@ -9,11 +9,8 @@ import {
 
 import { TextInput, type TextInputProps, View } from "react-native";
 
-import { useTranslation } from "react-i18next";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
 
-import { Icon } from "@/components/ui/icon";
-import { IconButton } from "@/components/ui/icon-button";
 import { getMaximumFontScale } from "@/styles/text-scale";
 
 import { InputBody } from "./field";
@@ -63,33 +60,6 @@ export const TextBox = memo(function TextBox({
     </InputBody>
   );
 });
-
-export function SearchBox(
-  props: Pick<TextBoxProps, "label" | "autoFocus"> & {
-    value: string;
-    onChangeText: (text: string) => void;
-  },
-): ReactElement {
-  const { t } = useTranslation();
-  const { label, value, onChangeText } = props;
-  const clearButton = value !== "" && (
-    <IconButton
-      icon="close"
-      label={t("actions.clear", { label })}
-      onPress={() => onChangeText("")}
-    />
-  );
-  return (
-    <TextBox
-      {...props}
-      placeholder={label}
-      autoCorrect={false}
-      enterKeyHint="search"
-      prefix={<Icon name="search-outline" color="muted" size={18} />}
-      suffix={clearButton}
-    />
-  );
-}
 
 const styles = StyleSheet.create((theme) => ({
   input: {

@@ -1,10 +1,10 @@
-import { type ReactElement, useDeferredValue, useMemo, useState } from "react";
+import { type ReactElement, useMemo, useState } from "react";
 
 import { router } from "expo-router";
 
 import { useTranslation } from "react-i18next";
 
-import { SearchBox } from "@/components/form/text-box";
+import { SearchBox } from "@/components/form/search-box";
 import { ListScreen } from "@/components/layout/list-screen";
 import { EmptyState, LoadingState } from "@/components/layout/screen-states";
 import { useAccount, useAccountState } from "@/data/hooks/use-account";
@@ -36,26 +36,18 @@ export function PaymentHistoryScreen(): ReactElement {
   const items = useAccountState((state) => state.items);
   const { value: getHistory, error } = useAllHistories();
   const [query, setQuery] = useState("");
-  const deferredQuery = useDeferredValue(query);
   const history = useMemo(
     () => getHistory && buildPaymentHistory(items, getHistory, userId),
     [items, getHistory, userId],
   );
   const searchPayments = useMemo(() => history && createPaymentSearch(history), [history]);
-  const rows = useMemo(
-    () => searchPayments?.(deferredQuery) ?? [],
-    [searchPayments, deferredQuery],
-  );
+  const rows = useMemo(() => searchPayments?.(query) ?? [], [searchPayments, query]);
   const hasPayments = history !== undefined && history.entries.length > 0;
 
   return (
     <ListScreen
       title={t("titles.history")}
-      toolbar={
-        hasPayments && (
-          <SearchBox label={t("history.search")} value={query} onChangeText={setQuery} />
-        )
-      }
+      toolbar={hasPayments && <SearchBox label={t("history.search")} onQueryChange={setQuery} />}
       items={rows}
       getKey={(row) => ("month" in row ? row.month : row.payment.id)}
       getItemType={(row) => ("month" in row ? "heading" : "payment")}

@@ -1,8 +1,8 @@
-import { type ReactElement, useDeferredValue, useMemo, useState } from "react";
+import { type ReactElement, useMemo, useState } from "react";
 
 import { useTranslation } from "react-i18next";
 
-import { SearchBox } from "@/components/form/text-box";
+import { SearchBox } from "@/components/form/search-box";
 import { ListScreen } from "@/components/layout/list-screen";
 import { EmptyState } from "@/components/layout/screen-states";
 import { AppText } from "@/components/ui/app-text";
@@ -23,9 +23,8 @@ export function PeopleScreen(): ReactElement {
   const today = useToday();
   const items = useAccountState((state) => state.items);
   const [query, setQuery] = useState("");
-  const appliedQuery = useDeferredValue(query);
   const model = useMemo(() => buildPeopleModel(items, userId), [items, userId]);
-  const rows = useMemo(() => listPeopleRows(model, appliedQuery), [model, appliedQuery]);
+  const rows = useMemo(() => listPeopleRows(model, query), [model, query]);
   const hasEntries = model.people.length + model.unnamedItems.length > 0;
 
   const renderRow = (row: PeopleRow): ReactElement => {
@@ -37,12 +36,10 @@ export function PeopleScreen(): ReactElement {
   return (
     <ListScreen
       title={t("title")}
-      toolbar={
-        hasEntries && <SearchBox label={t("search")} value={query} onChangeText={setQuery} />
-      }
+      toolbar={hasEntries && <SearchBox label={t("search")} onQueryChange={setQuery} />}
       header={
         hasEntries &&
-        appliedQuery === "" && (
+        query === "" && (
           <Card variant="hero">
             <PositionFigures position={model} />
             <Divider isOnHero />

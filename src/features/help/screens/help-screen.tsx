@@ -2,7 +2,7 @@ import { Fragment, type ReactElement, useState } from "react";
 
 import { useTranslation } from "react-i18next";
 
-import { SearchBox } from "@/components/form/text-box";
+import { SearchBox } from "@/components/form/search-box";
 import { Screen } from "@/components/layout/screen";
 import { EmptyState } from "@/components/layout/screen-states";
 import { AppText } from "@/components/ui/app-text";
@@ -35,7 +35,7 @@ export function HelpScreen(): ReactElement {
 
   return (
     <Screen title={t("title")}>
-      <SearchBox label={t("search")} value={query} onChangeText={setQuery} />
+      <SearchBox label={t("search")} onQueryChange={setQuery} />
       {sections.map(({ topic, entries }) => (
         <Section key={topic} title={t(`topics.${topic}`)} gap="xs">
           {entries.map(({ key, question, answer }) => (

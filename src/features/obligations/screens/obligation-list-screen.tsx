@@ -2,7 +2,7 @@ import { type ReactElement, memo, useCallback, useMemo, useState } from "react";
 
 import { useTranslation } from "react-i18next";
 
-import { SearchBox } from "@/components/form/text-box";
+import { SearchBox } from "@/components/form/search-box";
 import { ListScreen } from "@/components/layout/list-screen";
 import { EmptyState, LoadingState } from "@/components/layout/screen-states";
 import { ObligationRow } from "@/components/obligations/obligation-row";
@@ -97,7 +97,7 @@ export const ObligationListScreen = memo(function ObligationListScreen({
         query === null ? (
           filterPills
         ) : (
-          <SearchBox label={t("searchField")} value={query} onChangeText={setQuery} autoFocus />
+          <SearchBox label={t("searchField")} onQueryChange={setQuery} autoFocus />
         )
       }
       // While searching, the pills scroll away to leave the results room above the keyboard.

@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue, useMemo } from "react";
+import { type ReactElement, useMemo } from "react";
 
 import { View } from "react-native";
 
@@ -27,6 +27,7 @@ import { EndlessDebtsBanner, PlanOutcomeCard } from "@/features/payoff/component
 import { StrategyChoices } from "@/features/payoff/components/strategy-choices";
 import { type PlanRow, listPlanRows } from "@/features/payoff/lib/plan-rows";
 import { openAddForm } from "@/lib/navigation";
+import { useValueAfterPaint } from "@/lib/use-value-after-paint";
 
 const EXTRA_AMOUNT: LocalValueDefinition<number> = {
   id: "payoffExtraAmount",
@@ -57,7 +58,7 @@ export function PayoffPlanScreen(): ReactElement {
   const { value: getHistory, error } = useAllHistories();
   const strategy = useLocalValue(STRATEGY);
   const savedExtraAmount = useLocalValue(EXTRA_AMOUNT);
-  const extraAmount = useDeferredValue(savedExtraAmount);
+  const extraAmount = useValueAfterPaint(savedExtraAmount);
 
   const debts = useMemo(() => listOpenDebts(items, userId), [items, userId]);
   const plans = useMemo(

@@ -4,7 +4,7 @@ import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { Field } from "@/components/form/field";
-import { SearchBox } from "@/components/form/text-box";
+import { SearchBox } from "@/components/form/search-box";
 import { getObligationIcon } from "@/components/obligations/obligation-appearance";
 import { Button } from "@/components/ui/button";
 import { Pill, PillRow } from "@/components/ui/pills";
@@ -44,7 +44,7 @@ export function ObligationPicker({ control, obligations }: ObligationPickerProps
       error={fieldState.error?.message}
     >
       {obligations.length > UNFILTERED_COUNT && (
-        <SearchBox label={t("share.search")} value={query} onChangeText={setQuery} />
+        <SearchBox label={t("share.search")} onQueryChange={setQuery} />
       )}
       <PillRow aria-label={t("share.others")}>
         {matches.map((obligation) => {
