@@ -17,6 +17,13 @@ function omitRequest(requests: NotificationRequest[], id: string): NotificationR
   return requests.filter((request) => request.id !== id);
 }
 
+/** Ends the current task, as a call to a native module does. A hidden tab would throttle a timer. */
+function waitForNextTask(): Promise<unknown> {
+  const { port1, port2 } = new MessageChannel();
+  port2.postMessage(null);
+  return new Promise((resolve) => (port1.onmessage = resolve)).finally(() => port1.close());
+}
+
 /** Local notifications in a page, with iOS's capacity. Those due while it was closed fire on load. */
 export function createBrowserScheduler(): NotificationScheduler {
   let responseListener: ((response: NotificationResponse) => void) | undefined;
@@ -66,11 +73,13 @@ export function createBrowserScheduler(): NotificationScheduler {
     },
     listPending: async () => readSystemState().pending,
     async scheduleNotification(request) {
+      await waitForNextTask();
       const pending = [...omitRequest(readSystemState().pending, request.id), request];
       updateSystemState({ pending: pending.sort((left, right) => left.fireAt - right.fireAt) });
       deliverDueRequests();
     },
     async cancelNotification(id) {
+      await waitForNextTask();
       // A throttled tab polls late, whereas a phone would have delivered these already.
       deliverDueRequests();
       updateSystemState({ pending: omitRequest(readSystemState().pending, id) });
