@@ -5,6 +5,7 @@ const checkFile = require("eslint-plugin-check-file");
 
 /** A feature may import only the features listed before it, so features form no cycle. */
 const FEATURE_ORDER = [
+  "missing-record",
   "receipts",
   "reminders",
   "inbox",

@@ -64,11 +64,11 @@ export function LoadingState({ error }: { error?: unknown }): ReactElement {
   );
 }
 
-/** Replaces a screen whose record was deleted or is no longer shared, or whose link is unknown. */
+/** Replaces a screen whose record is not on the device, or whose link is unknown. */
 export function UnavailableScreen({
-  reason = "unavailable",
+  reason,
 }: {
-  reason?: "unavailable" | "unknownLink";
+  reason: "unavailable" | "notDownloaded" | "unknownLink";
 }): ReactElement {
   const { t } = useTranslation();
   return (

@@ -69,3 +69,11 @@ export function useIsDownloading(): boolean {
     ({ status }) => status === "syncing" && !hasCompletedPull && openedBy !== "sign_up",
   );
 }
+
+/** Returns whether the device holds the whole account: downloaded, and with no shard to recover. */
+export function useIsAccountComplete(): boolean {
+  const { openedBy } = useAccount();
+  return useAccountState(
+    (state) => (state.hasCompletedPull || openedBy === "sign_up") && !state.isRecovering,
+  );
+}

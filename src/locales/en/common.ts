@@ -42,6 +42,8 @@ export const common = {
     recovering:
       "Some of your data is being downloaded again. Connect to the internet and try again in a moment.",
     unavailable: "This was deleted, or is no longer shared with you.",
+    notDownloaded:
+      "Your debts and bills haven't finished downloading to this phone. Connect to the internet and wait a moment.",
     notFound: "Nothing here",
     unknownLink: "This link doesn't lead anywhere in Siloy.",
     obligationCount:

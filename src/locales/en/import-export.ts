@@ -1,7 +1,5 @@
 export const importExport = {
   title: "Import and export",
-  notDownloaded:
-    "Your debts and bills haven't finished downloading to this phone. Connect to the internet and wait a moment.",
   pick: {
     label: "Import",
     title: "Bring in your list",

@@ -38,6 +38,8 @@ export const common: Translation<"common"> = {
     recovering:
       "Dina-download ulit ang ilan sa data mo. Kumonekta sa internet at subukan ulit maya-maya.",
     unavailable: "Nabura na ito, o hindi na naka-share sa iyo.",
+    notDownloaded:
+      "Hindi pa tapos ma-download sa phone na ito ang mga utang at bayarin mo. Kumonekta sa internet at maghintay sandali.",
     notFound: "Walang laman dito",
     unknownLink: "Walang pupuntahan sa Siloy ang link na ito.",
     obligationCount:

@@ -2,8 +2,6 @@ import type { Translation } from "@/locales/types";
 
 export const importExport: Translation<"importExport"> = {
   title: "Import at export",
-  notDownloaded:
-    "Hindi pa tapos ma-download sa phone na ito ang mga utang at bayarin mo. Kumonekta sa internet at maghintay sandali.",
   pick: {
     label: "Import",
     title: "Ilipat ang listahan mo",

@@ -9,7 +9,6 @@ import { DateTimeField } from "@/components/form/date-time-field";
 import { FormScreen } from "@/components/form/form-screen";
 import { AmountField, TextField } from "@/components/form/text-fields";
 import { useAppForm } from "@/components/form/use-app-form";
-import { UnavailableScreen } from "@/components/layout/screen-states";
 import { Disclosure } from "@/components/ui/disclosure";
 import { PillGroup } from "@/components/ui/pills";
 import { createBudgetEntry, updateBudgetEntry } from "@/data/commands/budget-entries";
@@ -23,6 +22,7 @@ import {
   describeEffect,
   entryFormSchema,
 } from "@/features/budget/lib/entry-form";
+import { MissingRecordScreen } from "@/features/missing-record/screens/missing-record-screen";
 import { closeScreen } from "@/lib/navigation";
 
 const KINDS = ["income", "expense"] as const;
@@ -132,7 +132,7 @@ export function BudgetEntryScreen({
   kind?: string;
 }): ReactElement {
   const entry = useAccountState((state) => state.budgetEntries.find(({ id }) => id === entryId));
-  if (entryId && !entry) return <UnavailableScreen />;
+  if (entryId && !entry) return <MissingRecordScreen />;
   return (
     <EntryEditor key={entryId} entry={entry} initialKind={kind === "expense" ? kind : "income"} />
   );

@@ -3,16 +3,12 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Screen } from "@/components/layout/screen";
-import { LoadingState, UnavailableScreen } from "@/components/layout/screen-states";
-import {
-  useAccountState,
-  useIsDownloading,
-  useObligationItem,
-  useToday,
-} from "@/data/hooks/use-account";
+import { LoadingState } from "@/components/layout/screen-states";
+import { useAccountState, useObligationItem, useToday } from "@/data/hooks/use-account";
 import { useHistory } from "@/data/hooks/use-history";
 import { createEditBaseline } from "@/domain/obligations/edit-baseline";
 import { TEMPLATE_IDS } from "@/domain/schemas/obligation";
+import { MissingRecordScreen } from "@/features/missing-record/screens/missing-record-screen";
 import { ObligationForm } from "@/features/obligation-form/components/obligation-form";
 import {
   SelectedTemplate,
@@ -64,9 +60,8 @@ function EditFormLoader({ obligationId }: { obligationId: string }): ReactElemen
   const item = useObligationItem(obligationId);
   const history = useHistory(obligationId);
   const userId = useAccountState((state) => state.userId);
-  const isDownloading = useIsDownloading();
-  if (item ? item.obligation.ownerId !== userId : !isDownloading) return <UnavailableScreen />;
-  if (item && history.value) return <EditForm {...item} rows={history.value.payments} />;
+  if (item?.obligation.ownerId !== userId) return <MissingRecordScreen />;
+  if (history.value) return <EditForm {...item} rows={history.value.payments} />;
   return (
     <Screen kind="modal" title={t("editTitle")}>
       <LoadingState error={history.error} />

@@ -10,6 +10,7 @@ import { canCorrectRow, canEnterStatement, canRecordRow } from "@/domain/payment
 import type { RowContext } from "@/domain/payments/row-context";
 import { getCorrectionId } from "@/domain/payments/row-ids";
 import type { Payment } from "@/domain/schemas/payment";
+import { MissingRecordScreen } from "@/features/missing-record/screens/missing-record-screen";
 
 export interface RowFormProps {
   context: RowContext;
@@ -50,7 +51,7 @@ export function RowFormLoader({
   )
     setPayments(history.payments);
 
-  if (!obligation) return <UnavailableScreen />;
+  if (!obligation) return <MissingRecordScreen />;
   if (!payments)
     return (
       <Screen kind="modal" title={obligation.name}>
@@ -61,7 +62,7 @@ export function RowFormLoader({
   const context = { obligation, payments, userId, today, currentTime: services.getCurrentTime() };
   const correctedRow = payments.find((row) => row.id === correctedId && row.kind === kind);
   if (correctedId && !(correctedRow && canCorrectRow(context, correctedRow)))
-    return <UnavailableScreen />;
+    return <MissingRecordScreen />;
   const isAllowed =
     kind === "statement"
       ? canEnterStatement(obligation, userId)

@@ -9,7 +9,6 @@ import { StyleSheet } from "react-native-unistyles";
 
 import { Bird } from "@/components/bird/bird";
 import { ContentColumn } from "@/components/layout/content-column";
-import { UnavailableScreen } from "@/components/layout/screen-states";
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
@@ -18,6 +17,7 @@ import { ValueLine } from "@/components/ui/value-line";
 import { useAccount } from "@/data/hooks/use-account";
 import { formatAmount } from "@/domain/money";
 import { countDebts, isOwnDebt } from "@/domain/payments/milestones";
+import { MissingRecordScreen } from "@/features/missing-record/screens/missing-record-screen";
 import { Confetti } from "@/features/payments/components/confetti";
 import { undoWithFeedback } from "@/features/payments/lib/celebrate-payment";
 import { getBalanceType } from "@/features/payments/lib/describe-balance";
@@ -39,7 +39,7 @@ export function CelebrationScreen({
   // A snapshot, so that the screen does not change while it closes after Undo.
   const [{ items, itemsById }] = useState(() => store.getState());
   const item = itemsById.get(obligationId);
-  if (!item) return <UnavailableScreen />;
+  if (!item) return <MissingRecordScreen />;
   if (item.summary.status !== "paid") return <Redirect href={`/debt/${obligationId}`} />;
 
   const { obligation, summary } = item;

@@ -9,7 +9,7 @@ import { showSaveError, showToast } from "@/components/feedback/overlays";
 import { Field } from "@/components/form/field";
 import { ContentColumn } from "@/components/layout/content-column";
 import { ScreenFrame } from "@/components/layout/screen-frame";
-import { EmptyState, LoadingState, UnavailableScreen } from "@/components/layout/screen-states";
+import { EmptyState, LoadingState } from "@/components/layout/screen-states";
 import { AppText } from "@/components/ui/app-text";
 import { IconButton } from "@/components/ui/icon-button";
 import { attachReceipt } from "@/data/commands/attach-receipt";
@@ -19,6 +19,7 @@ import { formatAmount } from "@/domain/money";
 import { canAttachReceipt } from "@/domain/payments/permissions";
 import { createReceiptLookup } from "@/domain/payments/receipt-lookup";
 import { findLatestCorrection } from "@/domain/payments/row-ids";
+import { MissingRecordScreen } from "@/features/missing-record/screens/missing-record-screen";
 import { ReceiptSourceButtons } from "@/features/receipts/components/receipt-source-buttons";
 import { ReceiptViewer } from "@/features/receipts/components/receipt-viewer";
 import { useReceiptPicker } from "@/features/receipts/hooks/use-receipt-picker";
@@ -40,7 +41,7 @@ export function ReceiptScreen(target: ReceiptTarget): ReactElement {
     attachReceipt(account, target, image).then(() => showToast(t("attached")), showSaveError),
   );
 
-  if (!obligation) return <UnavailableScreen />;
+  if (!obligation) return <MissingRecordScreen />;
   if (!history)
     return (
       <ScreenFrame title={t("title")}>
@@ -48,7 +49,7 @@ export function ReceiptScreen(target: ReceiptTarget): ReactElement {
       </ScreenFrame>
     );
   const payment = findLatestCorrection(history.payments, target.paymentId);
-  if (!payment) return <UnavailableScreen />;
+  if (!payment) return <MissingRecordScreen />;
 
   const receipt = createReceiptLookup(history.receipts)(payment.id);
   const shareButton = receipt && (

@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect, useState } from "react";
 
-import { UnavailableScreen } from "@/components/layout/screen-states";
 import { useAccountState, useObligationItem } from "@/data/hooks/use-account";
+import { MissingRecordScreen } from "@/features/missing-record/screens/missing-record-screen";
 import { ReminderEditor } from "@/features/reminders/components/reminder-editor";
 import { closeScreen } from "@/lib/navigation";
 
@@ -21,6 +21,6 @@ export function ReminderFormScreen({ obligationId, reminderId }: ReminderFormPar
   }, [isDeleted]);
 
   if (isDeleted) return null;
-  if (!item) return <UnavailableScreen />;
+  if (!item) return <MissingRecordScreen />;
   return <ReminderEditor item={item} reminder={reminder} onDeleted={() => setIsDeleted(true)} />;
 }

@@ -25,6 +25,7 @@ import {
   listOtherShareableObligations,
   listSuggestedEmails,
 } from "@/domain/sharing/shares";
+import { MissingRecordScreen } from "@/features/missing-record/screens/missing-record-screen";
 import { ObligationPicker } from "@/features/sharing/components/obligation-picker";
 import { ShareRow } from "@/features/sharing/components/share-row";
 import { useInviteForm } from "@/features/sharing/hooks/use-invite-form";
@@ -117,7 +118,7 @@ function ShareForm({ obligation }: { obligation: Obligation }): ReactElement {
 export function ShareScreen({ obligationId }: { obligationId: string | undefined }): ReactElement {
   const { userId } = useAccount();
   const obligation = useObligationItem(obligationId)?.obligation;
-  if (obligation?.ownerId !== userId)
-    return <UnavailableScreen reason={obligation ? "unknownLink" : "unavailable"} />;
+  if (!obligation) return <MissingRecordScreen />;
+  if (obligation.ownerId !== userId) return <UnavailableScreen reason="unknownLink" />;
   return <ShareForm key={obligation.id} obligation={obligation} />;
 }
