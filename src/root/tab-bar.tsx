@@ -9,6 +9,7 @@ import { StyleSheet } from "react-native-unistyles";
 
 import { AppText } from "@/components/ui/app-text";
 import { Icon } from "@/components/ui/icon";
+import { PlainStyleSheet } from "@/components/ui/plain-view";
 import { Touchable } from "@/components/ui/touchable";
 
 export const TABS = [
@@ -39,7 +40,7 @@ const TabButton = memo(function TabButton({
       aria-selected={isSelected}
       haptic="selection"
       onPress={() => onSelect(name)}
-      style={styles.button}
+      plainStyle={plainStyles.button}
     >
       <Icon name={isSelected ? icon : `${icon}-outline`} color={color} size={23} />
       <AppText variant="tab" color={color} align="center" style={styles.label}>
@@ -74,6 +75,10 @@ export function TabBar({ state, navigateToTab }: BottomTabBarProps): ReactElemen
   );
 }
 
+const plainStyles = PlainStyleSheet.create({
+  button: { flex: 1, height: 57, alignItems: "center", justifyContent: "center", gap: 2 },
+});
+
 const styles = StyleSheet.create((theme, runtime) => ({
   bar: {
     flexDirection: "row",
@@ -83,7 +88,6 @@ const styles = StyleSheet.create((theme, runtime) => ({
     borderColor: theme.colors.border,
     backgroundColor: theme.colors.card,
   },
-  button: { flex: 1, height: 57, alignItems: "center", justifyContent: "center", gap: 2 },
   // Wider than the button on a screen of 320 points, so that the longest label fits one line.
   label: { width: 72 },
 }));

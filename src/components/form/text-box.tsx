@@ -7,11 +7,13 @@ import {
   useState,
 } from "react";
 
-import { TextInput, type TextInputProps, View } from "react-native";
+import { TextInput, type TextInputProps } from "react-native";
 
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
 
+import { PlainStyleSheet, PlainView } from "@/components/ui/plain-view";
 import { getMaximumFontScale } from "@/styles/text-scale";
+import { TOKENS } from "@/styles/themes";
 
 import { InputBody } from "./field";
 
@@ -40,7 +42,7 @@ export const TextBox = memo(function TextBox({
   const [isFocused, setIsFocused] = useState(false);
   return (
     <InputBody isInvalid={isInvalid} isFocused={isFocused}>
-      {!!prefix && <View>{prefix}</View>}
+      {!!prefix && <PlainView>{prefix}</PlainView>}
       <TextInput
         aria-label={label}
         placeholderTextColor={theme.colors.muted}
@@ -56,9 +58,13 @@ export const TextBox = memo(function TextBox({
         }}
         style={[styles.input, isLarge && styles.large, inputProps.multiline && styles.multiline]}
       />
-      {!!suffix && <View style={styles.suffix}>{suffix}</View>}
+      {!!suffix && <PlainView style={plainStyles.suffix}>{suffix}</PlainView>}
     </InputBody>
   );
+});
+
+const plainStyles = PlainStyleSheet.create({
+  suffix: { minWidth: TOKENS.size.touchTarget, marginRight: -10, alignItems: "center" },
 });
 
 const styles = StyleSheet.create((theme) => ({
@@ -77,5 +83,4 @@ const styles = StyleSheet.create((theme) => ({
     fontWeight: "700",
   },
   multiline: { minHeight: 88, textAlignVertical: "top" },
-  suffix: { minWidth: theme.size.touchTarget, marginRight: -10, alignItems: "center" },
 }));

@@ -8,10 +8,10 @@ import { TOKENS } from "@/styles/themes";
 /** Applies the gutters, and centres the content on a wide screen. */
 export function ContentColumn({ style, ...props }: ViewProps): ReactElement {
   const Container = style ? View : PlainView;
-  return <Container {...props} style={[layout.column, style]} />;
+  return <Container {...props} style={[plainStyles.column, style]} />;
 }
 
-const layout = PlainStyleSheet.create({
+const plainStyles = PlainStyleSheet.create({
   column: {
     alignSelf: "center",
     width: "100%",

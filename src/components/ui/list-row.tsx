@@ -62,8 +62,8 @@ export function ListRow({
   const content = (
     <>
       {icon && <IconTile name={icon} tone={tone} isOptional />}
-      <PlainView style={layout.lines}>
-        <PlainView style={layout.line}>
+      <PlainView style={plainStyles.lines}>
+        <PlainView style={plainStyles.line}>
           <AppText variant="bodyStrong" style={styles.leading(getReservedWidth(title))}>
             {title}
           </AppText>
@@ -74,7 +74,7 @@ export function ListRow({
           )}
         </PlainView>
         {!!(secondLine || detail) && (
-          <PlainView style={layout.line}>
+          <PlainView style={plainStyles.line}>
             <AppText
               variant="caption"
               color="muted"
@@ -99,19 +99,19 @@ export function ListRow({
             {note}
           </AppText>
         )}
-        {!!footer && <PlainView style={layout.footer}>{footer}</PlainView>}
+        {!!footer && <PlainView style={plainStyles.footer}>{footer}</PlainView>}
       </PlainView>
       {hasChevron && <Icon name="chevron-forward" color="muted" size={18} />}
     </>
   );
   return (
-    <PlainView style={layout.row} testID={testID}>
+    <PlainView style={plainStyles.row} testID={testID}>
       {onPress ? (
-        <Touchable onPress={onPress} onLongPress={onLongPress} style={layout.content}>
+        <Touchable onPress={onPress} onLongPress={onLongPress} plainStyle={plainStyles.content}>
           {content}
         </Touchable>
       ) : (
-        <PlainView style={layout.content}>{content}</PlainView>
+        <PlainView style={plainStyles.content}>{content}</PlainView>
       )}
       {accessory}
       <RowDivider isInset={icon !== undefined} />
@@ -119,7 +119,7 @@ export function ListRow({
   );
 }
 
-const layout = PlainStyleSheet.create({
+const plainStyles = PlainStyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: TOKENS.spacing.md },
   content: {
     flex: 1,

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, memo } from "react";
 
 import { View } from "react-native";
 
@@ -17,6 +17,10 @@ interface ProgressBarProps {
   label?: string;
 }
 
+const ProgressFill = memo(function ProgressFill({ isOnHero }: { isOnHero: boolean }): ReactElement {
+  return <View style={styles.fill(isOnHero)} />;
+});
+
 export function ProgressBar({ progress, isOnHero = false, label }: ProgressBarProps): ReactElement {
   const { t } = useTranslation();
   const percent = toPercent(progress);
@@ -31,7 +35,7 @@ export function ProgressBar({ progress, isOnHero = false, label }: ProgressBarPr
       style={styles.track(isOnHero)}
     >
       <PlainView style={{ flex: 1, width: `${percent}%` }}>
-        <View style={styles.fill(isOnHero)} />
+        <ProgressFill isOnHero={isOnHero} />
       </PlainView>
     </View>
   );

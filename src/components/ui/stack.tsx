@@ -28,7 +28,7 @@ function renderStack(
   return (
     <Container
       {...props}
-      style={[spacingStyle, directionStyle, isFlexible && layout.flexible, style]}
+      style={[spacingStyle, directionStyle, isFlexible && plainStyles.flexible, style]}
     />
   );
 }
@@ -42,10 +42,10 @@ export function Row({
   isWrapping,
   ...props
 }: StackProps & { isWrapping?: boolean }): ReactElement {
-  return renderStack({ ...props, align }, isWrapping ? layout.wrappingRow : layout.row);
+  return renderStack({ ...props, align }, isWrapping ? plainStyles.wrappingRow : plainStyles.row);
 }
 
-const layout = PlainStyleSheet.create({
+const plainStyles = PlainStyleSheet.create({
   row: { flexDirection: "row" },
   wrappingRow: { flexDirection: "row", flexWrap: "wrap" },
   flexible: { flex: 1, minWidth: 0 },
