@@ -28,7 +28,7 @@ it.each([
           sign * compareStrings(left.paidOn, right.paidOn) || compareCreation(left, right),
       );
       expect(
-        sortByDate(Object.freeze(rows), (row) => row.paidOn, compareCreation, { dateOrder }),
+        sortByDate(Object.freeze(rows), (row) => row.paidOn, compareCreation, dateOrder),
       ).toEqual(expected);
     }),
   );

@@ -1,7 +1,7 @@
 import { createUser, seedRecords } from "../support/emulator-admin";
 import { buildObligation, buildPayment } from "../support/records";
 import { expect, getButton, getByTestId, getField, getText, signIn, test } from "./support/app";
-import { getRemainingAmount } from "./support/payments";
+import { getRemainingAmount, openSeededDetail } from "./support/payments";
 
 test("a keystroke that arrives while the results of the last one render is applied", async ({
   page,
@@ -31,11 +31,7 @@ test("a keystroke that arrives while the results of the last one render is appli
 });
 
 test("Save confirms a stored payment before its form closes", async ({ page }) => {
-  const user = await createUser();
-  const obligation = buildObligation(user.userId);
-  await seedRecords({ obligations: [obligation] });
-  await signIn(page, user);
-  await page.goto(`/debt/${obligation.id}`);
+  await openSeededDetail(page, {});
   await getButton(page, "Record payment").click();
   await getField(page, "Amount").fill("1234.56");
 
@@ -49,4 +45,29 @@ test("Save confirms a stored payment before its form closes", async ({ page }) =
   await page.clock.resume();
   await expect(getRemainingAmount(page)).toHaveText("₱8,765.44");
   await expect(getByTestId(page, "history-row")).toHaveCount(1);
+});
+
+test("a history longer than one page scrolls to its oldest row", async ({ page }) => {
+  const loan = {
+    type: "monthly_interest",
+    interestRatePct: 1,
+    interestBasis: "flat",
+    dueDate: "1990-02-01",
+  };
+  const rows = Array.from({ length: 70 }, (_, index) => ({
+    amount: 100,
+    paidOn: "1990-01-05",
+    createdAt: 1_000 + index,
+    note: `Hulog ${index + 1}`,
+    origin: "import",
+  }));
+  await openSeededDetail(page, loan, rows);
+  // 70 payments and 444 months of interest.
+  await getButton(page, "See all 514").click();
+  await page.waitForURL(/debt-history/);
+  await page.mouse.move(200, 500);
+  await expect(async () => {
+    await page.mouse.wheel(0, 100_000);
+    await expect(getText(page, "Hulog 1")).toBeInViewport({ timeout: 500 });
+  }).toPass();
 });

@@ -16,7 +16,7 @@ const SCROLL_ANCHORING = { disabled: true };
 const DRAW_DISTANCE = 250;
 
 interface ListScreenProps<Item>
-  extends ScreenFrameProps, Pick<FlashListProps<Item>, "getItemType"> {
+  extends ScreenFrameProps, Pick<FlashListProps<Item>, "getItemType" | "onEndReached"> {
   items: readonly Item[];
   getKey: (item: Item) => string;
   renderRow: (item: Item) => ReactNode;
@@ -28,11 +28,12 @@ interface ListScreenProps<Item>
   onRefresh?: () => Promise<unknown>;
 }
 
-/** A screen around a virtualised list. */
+/** A screen around a virtualised list. `items` must not change in a transition or a deferred render. */
 export function ListScreen<Item>({
   items,
   getKey,
   getItemType,
+  onEndReached,
   renderRow,
   toolbar,
   header,
@@ -54,6 +55,7 @@ export function ListScreen<Item>({
         CellRendererComponent={ListCell}
         keyExtractor={getKey}
         getItemType={getItemType}
+        onEndReached={onEndReached}
         renderItem={renderItem}
         ListHeaderComponent={<ContentColumn style={styles.header}>{header}</ContentColumn>}
         ListEmptyComponent={<ContentColumn>{emptyState}</ContentColumn>}

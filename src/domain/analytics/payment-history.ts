@@ -66,7 +66,7 @@ export function buildPaymentHistory(
     entries.map((_, index) => index),
     (index) => dates[index]!,
     (left, right) => creationTimes[right]! - creationTimes[left]!,
-    { dateOrder: "descending" },
+    "descending",
   );
   return { entries, dates, outgoingAmounts, sortedIndexes };
 }

@@ -1,14 +1,14 @@
 import { describe, expect, it } from "vitest";
 
 import { TODAY, createRowContext } from "../../../tests/support/row-context";
-import { listHistoryEntries } from "./history";
+import { buildHistoryModel } from "./history";
 
 function listEntries(obligationFields, rowFields, receipts = []) {
   const { obligation, payments } = createRowContext(obligationFields, rowFields);
-  return listHistoryEntries(obligation, { payments, receipts }, TODAY);
+  return buildHistoryModel(obligation, { payments, receipts }, TODAY).listEntries(Infinity);
 }
 
-describe("listHistoryEntries", () => {
+describe("buildHistoryModel", () => {
   it("lists the newest first, and a day's interest as older than its payments", () => {
     const loan = { type: "monthly_interest", interestRatePct: 5, dueDate: "2026-11-28" };
     expect(listEntries(loan, [{ paidOn: "2026-11-28" }])).toMatchObject([
@@ -18,19 +18,18 @@ describe("listHistoryEntries", () => {
     ]);
   });
 
-  it("gives the first sortedCount entries their final order, and omits none", () => {
+  it("lists a prefix of the whole history for each growing count", () => {
     const rows = [2, 3, 1].flatMap((createdAt) =>
       ["2026-12-02", "2026-12-03", "2026-12-01"].map((paidOn) => ({ paidOn, createdAt })),
     );
     const { obligation, payments } = createRowContext({}, rows);
     const history = { payments, receipts: [] };
-    const expected = listHistoryEntries(obligation, history, TODAY);
+    const expected = buildHistoryModel(obligation, history, TODAY).listEntries(Infinity);
     expect(expected.map(({ row }) => row.createdAt)).toEqual([3, 2, 1, 3, 2, 1, 3, 2, 1]);
-    for (let sortedCount = 1; sortedCount <= rows.length; sortedCount++) {
-      const entries = listHistoryEntries(obligation, history, TODAY, sortedCount);
-      expect(entries.slice(0, sortedCount)).toEqual(expected.slice(0, sortedCount));
-      expect(new Set(entries)).toEqual(new Set(expected));
-    }
+    const model = buildHistoryModel(obligation, history, TODAY);
+    expect(model.entryCount).toBe(9);
+    for (let count = 1; count <= 10; count++)
+      expect(model.listEntries(count)).toEqual(expected.slice(0, count));
   });
 
   it("ends with the installments that were paid before entry", () => {

@@ -6,13 +6,12 @@ import type { InterestRow, LedgerTerms } from "@/domain/ledger/types";
 import type { Centavos } from "@/domain/money";
 import type { Payment } from "@/domain/schemas/payment";
 import type { Receipt } from "@/domain/schemas/receipt";
-import { sortByDate } from "@/domain/sort-by-date";
+import { createLazyDateSort } from "@/domain/sort-by-date";
 
 import { createReceiptLookup } from "./receipt-lookup";
 import { getCorrectionId } from "./row-ids";
 
-/** The entries that a screen can show before the user scrolls for more. */
-export const FIRST_PAGE_ENTRY_COUNT = 500;
+export const HISTORY_PAGE_SIZE = 500;
 
 export interface StoredEntry {
   type: "stored";
@@ -34,6 +33,12 @@ interface PriorEntry {
 
 type DatedEntry = StoredEntry | InterestEntry;
 export type HistoryEntry = DatedEntry | PriorEntry;
+
+export interface HistoryModel {
+  entryCount: number;
+  /** Lists the newest `count` entries, newest first. */
+  listEntries: (count: number) => HistoryEntry[];
+}
 
 function listStoredEntries(
   payments: readonly Payment[],
@@ -57,30 +62,34 @@ function listStoredEntries(
   return entries;
 }
 
-/**
- * Lists stored and computed rows, newest first, without voids and replaced statement adjustments.
- * With `sortedCount`, the entries from that index on are in no particular order within their date.
- */
-export function listHistoryEntries(
+function listPriorEntries(terms: LedgerTerms): PriorEntry[] {
+  const installmentCount = terms.type === "installment" ? terms.priorInstallmentCount : 0;
+  if (!installmentCount) return [];
+  const amount = installmentCount * getRegularInstallment(terms);
+  return [{ type: "prior", row: { id: "prior/0", amount, installmentCount } }];
+}
+
+/** Collects stored and computed rows, without voids and replaced statement adjustments. */
+export function buildHistoryModel(
   terms: LedgerTerms,
   { payments, receipts }: { payments: readonly Payment[]; receipts: readonly Receipt[] },
   today: CalendarDate,
-  sortedCount?: number,
-): HistoryEntry[] {
+): HistoryModel {
   const interestEntries = listInterestRows(terms, payments, today).map((row): InterestEntry => ({
     type: "interest",
     row: { ...row, id: `interest/${row.dueIndex}` },
   }));
-  const entries: HistoryEntry[] = sortByDate(
-    listStoredEntries(payments, receipts).concat(interestEntries),
+  const datedEntries = listStoredEntries(payments, receipts).concat(interestEntries);
+  const priorEntries = listPriorEntries(terms);
+  const listDatedEntries: HistoryModel["listEntries"] = createLazyDateSort(
+    datedEntries,
     ({ row }) => row.paidOn,
     (left, right) => compareSameDayRows(right.row, left.row),
-    { dateOrder: "descending", sortedCount },
+    "descending",
   );
-  const installmentCount = terms.type === "installment" ? terms.priorInstallmentCount : 0;
-  if (installmentCount) {
-    const amount = installmentCount * getRegularInstallment(terms);
-    entries.push({ type: "prior", row: { id: "prior/0", amount, installmentCount } });
-  }
-  return entries;
+  return {
+    entryCount: datedEntries.length + priorEntries.length,
+    listEntries: (count) =>
+      listDatedEntries(count).concat(count > datedEntries.length ? priorEntries : []),
+  };
 }

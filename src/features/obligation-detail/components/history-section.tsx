@@ -10,7 +10,7 @@ import { Section } from "@/components/ui/section";
 import { useToday } from "@/data/hooks/use-account";
 import { formatCount } from "@/domain/money";
 import type { Obligation } from "@/domain/schemas/obligation";
-import { useHistoryEntries } from "@/features/obligation-detail/hooks/use-history-entries";
+import { useHistoryModel } from "@/features/obligation-detail/hooks/use-history-model";
 
 import { HistoryRow } from "./history-row";
 
@@ -20,9 +20,9 @@ const PREVIEW_ROW_COUNT = 8;
 export function HistorySection({ obligation }: { obligation: Obligation }): ReactElement {
   const { t } = useTranslation("obligationDetail");
   const today = useToday();
-  const { value, error } = useHistoryEntries(obligation);
-  const entries = useDeferredValue(value);
-  const entryCount = entries?.length ?? 0;
+  const { value, error } = useHistoryModel(obligation);
+  const model = useDeferredValue(value);
+  const entryCount = model?.entryCount ?? 0;
   const showAllAction = {
     label: t("history.showAll", { total: formatCount(entryCount) }),
     onPress: () =>
@@ -34,15 +34,15 @@ export function HistorySection({ obligation }: { obligation: Obligation }): Reac
       action={entryCount > PREVIEW_ROW_COUNT ? showAllAction : undefined}
       testID="history"
     >
-      {!entries && <LoadingState error={error} />}
-      {entries?.length === 0 && (
+      {!model && <LoadingState error={error} />}
+      {model?.entryCount === 0 && (
         <ListRow
           icon="time-outline"
           title={t("history.emptyTitle")}
           subtitle={t("history.emptyMessage")}
         />
       )}
-      {entries?.slice(0, PREVIEW_ROW_COUNT).map((entry) => (
+      {model?.listEntries(PREVIEW_ROW_COUNT).map((entry) => (
         <HistoryRow key={entry.row.id} entry={entry} obligation={obligation} today={today} />
       ))}
     </Section>
