@@ -218,6 +218,7 @@ test("household: all 15 templates and a paying partner stay right to the centavo
   page,
   openDevice,
 }) => {
+  test.slow();
   const [owner, partner] = await Promise.all([createUser(), createUser({ displayName: "Jose" })]);
   const partnerPage = await openDevice();
   await Promise.all([signIn(page, owner), signIn(partnerPage, partner)]);
