@@ -128,6 +128,17 @@ test("an alert's actions snooze it and open Record payment, offline", async ({ p
     .toBe("₱480 is due on Mon, Feb 8.");
 });
 
+test("a notification that arrives during a press does not move its button", async ({ page }) => {
+  await signInWithReminder(page);
+  await getButton(page, /^Inbox/).hover();
+  await page.mouse.down();
+  await page.clock.setSystemTime("2027-01-07T10:31:00+08:00");
+  await expectNotifications(page, "delivered").toHaveLength(1);
+  await page.mouse.up();
+  await expect(page).toHaveURL("/inbox");
+  await expect(getTray(page)).toContainText(ALERT_TEXT);
+});
+
 test("the tray's buttons follow the language, also after a reload", async ({ page }) => {
   await signInWithReminder(page);
   await page.clock.fastForward("30:00");

@@ -25,7 +25,7 @@ import {
   recordPayment,
   submitForm,
 } from "./support/payments";
-import { expectNotifications } from "./support/reminders";
+import { expectNotifications, getTray } from "./support/reminders";
 import {
   getShareRows,
   openSharedBill,
@@ -147,6 +147,7 @@ test("a payer pays offline, and the owner learns who paid", async ({ page, openD
 
   await payerPage.context().setOffline(false);
   await expect(getHistoryRows(page)).toContainText("Paid by Jose · GCash");
+  await expect(getTray(page)).toContainText("Jose recorded a payment");
   await getButton(page, "Back").click();
   await openTab(page, "Home");
   await getButton(page, "Inbox, 1 unread").click();

@@ -7,6 +7,7 @@ import type {
   NotificationScheduler,
 } from "@/services/notifications/notification-scheduler";
 
+import { deferDuringPress } from "./defer-during-press";
 import { renderTray } from "./notification-tray";
 import { readSystemState, updateSystemState } from "./system-state";
 
@@ -28,13 +29,15 @@ function waitForNextTask(): Promise<unknown> {
 export function createBrowserScheduler(): NotificationScheduler {
   let responseListener: ((response: NotificationResponse) => void) | undefined;
 
-  const refreshTray = (): void =>
+  // The tray shifts the app down, which would move a pressed control from under the pointer.
+  const refreshTray = deferDuringPress(() =>
     renderTray(readSystemState(), ({ id, subject }, action) => {
       removeFromTray(id);
       if (!action) return;
       if (responseListener) responseListener({ action, subject });
       else updateSystemState({ unhandledResponse: { action, subject } });
-    });
+    }),
+  );
 
   const removeFromTray = (id: string): void => {
     updateSystemState({ delivered: omitRequest(readSystemState().delivered, id) });

@@ -7,6 +7,8 @@ import {
 import type { SystemState } from "./system-state";
 
 const FRAME_ID = "notification-tray";
+/** A new tray ignores presses for this long, since they were aimed at the control that it displaced. */
+const INPUT_DELAY_MS = 1_000;
 const PAGE_CSS = `
   body:has(#${FRAME_ID}) { display: flex; flex-direction: column }
   #${FRAME_ID} { flex: none; width: 100%; border: 0 }
@@ -53,6 +55,8 @@ export function renderTray({ delivered, labels }: SystemState, onPress: TrayHand
 
   const frame = createElement("iframe", { id: FRAME_ID, title: "Notifications" });
   frame.append(createElement("style", { textContent: PAGE_CSS }));
+  frame.style.pointerEvents = "none";
+  setTimeout(() => frame.style.removeProperty("pointer-events"), INPUT_DELAY_MS);
   document.body.prepend(frame);
   frame.contentDocument?.body.append(createElement("style", { textContent: FRAME_CSS }), content);
   frame.height = String(content.offsetHeight);
