@@ -6,6 +6,12 @@ import { fakeReceiptVerifier } from "../../dev/functions/fake-receipt-verifier";
 import { writeRecords } from "../../dev/sample-data/write-records";
 import { createDependencies } from "../../functions/src/dependencies";
 
+// Without these variables firebase-admin would use the machine's credentials on a real project.
+if (!process.env.FIRESTORE_EMULATOR_HOST || !process.env.FIREBASE_AUTH_EMULATOR_HOST)
+  throw new Error(
+    "FIRESTORE_EMULATOR_HOST or FIREBASE_AUTH_EMULATOR_HOST is unset. Run the suite through its npm script.",
+  );
+
 /** The dev functions' dependencies. Spread and override them to call a handler in-process. */
 export const serverDependencies = createDependencies(fakeReceiptVerifier);
 export const { firestore: adminFirestore, auth: adminAuth } = serverDependencies;
