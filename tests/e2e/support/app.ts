@@ -1,7 +1,5 @@
 import { test as baseTest, expect } from "@playwright/test";
 
-import { terminateChannelsOnClose } from "./listen-channels";
-
 export { expect };
 
 /** Every device's clock starts here and runs: Thursday 7 January 2027, 10:00 in Manila. */
@@ -15,7 +13,6 @@ export const test = baseTest.extend({
   prepareContext: async ({ baseURL }, provide) => {
     const errors = [];
     await provide(async (context) => {
-      terminateChannelsOnClose(context);
       await context.clock.install({ time: START_TIME });
       await context.grantPermissions(["clipboard-read", "clipboard-write"], { origin: baseURL });
       context.on("weberror", (webError) => errors.push(webError.error().stack));
