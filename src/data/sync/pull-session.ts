@@ -6,6 +6,7 @@ import {
   getCursorId,
   getRecordPath,
 } from "@/data/store/tables";
+import { compileForBatch } from "@/domain/schemas/compile-schema";
 import { logError } from "@/lib/log-error";
 import type { RemoteDatabase, RemoteQuery, RemoteSnapshot } from "@/services/remote-database";
 
@@ -131,8 +132,12 @@ export class PullSession {
   }
 
   private bufferDocuments(queryId: string, collection: Collection, snapshot: RemoteSnapshot): void {
+    const schema = compileForBatch(
+      COLLECTION_SCHEMAS[collection],
+      snapshot.changedDocuments.length,
+    );
     for (const document of snapshot.changedDocuments) {
-      const { data: record, error } = COLLECTION_SCHEMAS[collection].safeParse(document);
+      const { data: record, error } = schema.safeParse(document);
       if (record) {
         this.bufferedRecords.set(getRecordPath(collection, record.id), { collection, record });
         continue;
