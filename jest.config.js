@@ -12,6 +12,7 @@ const TRANSFORMED_PACKAGES = [
 
 module.exports = {
   testTimeout: 120_000,
+  maxWorkers: 2,
   projects: ["ios", "android"].map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,

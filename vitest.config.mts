@@ -12,6 +12,7 @@ export default defineConfig({
     setupFiles: ["tests/support/configure-property-tests.ts"],
     testTimeout: 120_000,
     hookTimeout: 120_000,
+    maxWorkers: "100%",
     projects: [
       defineSuite("unit", [
         "{src,functions,dev,scripts,bench}/**/*.test.ts",

@@ -1,11 +1,15 @@
 import { type ChildProcess, type SpawnOptions, spawn } from "node:child_process";
 import { once } from "node:events";
+import { availableParallelism } from "node:os";
 
 export const EXPO_ENVIRONMENT = {
   EXPO_OFFLINE: "1",
   EXPO_NO_TELEMETRY: "1",
   EXPO_UNSTABLE_HEADLESS: "1",
 };
+
+/** Metro would otherwise transform on one core of two. */
+export const EXPO_EXPORT_ARGUMENTS = ["export", "--max-workers", String(availableParallelism())];
 
 type ProcessOptions = Omit<SpawnOptions, "env"> & { env?: Record<string, string> };
 

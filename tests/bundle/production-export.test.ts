@@ -7,7 +7,7 @@ import { afterAll, beforeAll, describe, expect, it } from "vitest";
 
 import { TEST_LOGINS } from "../../dev/test-logins";
 import { bundleFunctions } from "../../scripts/lib/bundle-functions";
-import { EXPO_ENVIRONMENT } from "../../scripts/lib/processes";
+import { EXPO_ENVIRONMENT, EXPO_EXPORT_ARGUMENTS } from "../../scripts/lib/processes";
 
 const outputDirectory = mkdtempSync(`${tmpdir()}/siloy-export-`);
 const readOutput = (pattern) => readFileSync(globSync(`${outputDirectory}/${pattern}`)[0], "utf8");
@@ -17,7 +17,7 @@ afterAll(() => rmSync(outputDirectory, { recursive: true }));
 describe("the production entry", () => {
   beforeAll(async () => {
     const args = [
-      "export",
+      ...EXPO_EXPORT_ARGUMENTS,
       "-p",
       "android",
       "-p",
