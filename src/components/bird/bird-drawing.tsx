@@ -12,16 +12,10 @@ interface BirdDrawingProps {
   pose: BirdPose;
   size: number;
   outfit?: BirdOutfit;
-  isBlinking?: boolean;
 }
 
 /** The still bird without its sun, in a 200-unit square. Its body is symmetric about x = 0. */
-export function BirdDrawing({
-  pose,
-  size,
-  outfit = "none",
-  isBlinking = false,
-}: BirdDrawingProps): ReactElement {
+export function BirdDrawing({ pose, size, outfit = "none" }: BirdDrawingProps): ReactElement {
   const shape = POSE_SHAPES[pose];
   return (
     <Svg width={size} height={size} viewBox="-94 0 200 200">
@@ -60,7 +54,7 @@ export function BirdDrawing({
             transform={`scale(${index === 0 ? 1 : -1} 1) translate(-42 108) rotate(${angle})`}
           />
         ))}
-        <BirdFace shape={shape} isBlinking={isBlinking} />
+        <BirdFace shape={shape} />
         {OUTFIT_DRAWINGS[outfit]}
       </G>
     </Svg>

@@ -1,21 +1,15 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useContext } from "react";
 
 import { Circle, Ellipse, G, Path } from "react-native-svg";
 
+import { BlinkContext } from "./blink-provider";
 import { BIRD_COLORS, type PoseShape } from "./poses";
 
 const LINE_PROPS = { stroke: BIRD_COLORS.white, strokeLinecap: "round", fill: "none" } as const;
 
 /** Drawn around the origin. `side` is −1 for the left eye and 1 for the right. */
-function Eye({
-  eyes,
-  side,
-  isBlinking,
-}: {
-  eyes: PoseShape["eyes"];
-  side: number;
-  isBlinking: boolean;
-}): ReactElement {
+function Eye({ eyes, side }: { eyes: PoseShape["eyes"]; side: number }): ReactElement {
+  const isBlinking = useContext(BlinkContext);
   if (eyes === "smiling") return <Path d="M-9 4Q0-9 9 4" strokeWidth={4.5} {...LINE_PROPS} />;
   if (isBlinking) return <Path d="M-9 1Q0 7 9 1" strokeWidth={3.5} {...LINE_PROPS} />;
   return (
@@ -34,13 +28,7 @@ function Eye({
   );
 }
 
-export function BirdFace({
-  shape,
-  isBlinking,
-}: {
-  shape: PoseShape;
-  isBlinking: boolean;
-}): ReactElement {
+export function BirdFace({ shape }: { shape: PoseShape }): ReactElement {
   return (
     <>
       {[-1, 1].map((side) => (
@@ -53,7 +41,7 @@ export function BirdFace({
             fill={BIRD_COLORS.cheek}
             opacity={0.75}
           />
-          <Eye eyes={shape.eyes} side={side} isBlinking={isBlinking} />
+          <Eye eyes={shape.eyes} side={side} />
         </G>
       ))}
       {shape.isBeakOpen && <Path d="M-6.5 98Q0 117 6.5 98Z" fill={BIRD_COLORS.mouth} />}

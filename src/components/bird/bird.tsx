@@ -1,11 +1,10 @@
-import { type ReactElement, createContext, memo, useContext, useEffect, useState } from "react";
+import { type ReactElement, createContext, memo, useContext, useEffect } from "react";
 
 import { View } from "react-native";
 
 import Animated, {
   Easing,
   useAnimatedStyle,
-  useReducedMotion,
   useSharedValue,
   withRepeat,
   withSequence,
@@ -16,28 +15,13 @@ import { StyleSheet } from "react-native-unistyles";
 import type { BirdOutfit } from "@/domain/schemas/user-profile";
 
 import { BirdDrawing } from "./bird-drawing";
+import { BlinkProvider } from "./blink-provider";
 import { type BirdPose, POSE_SHAPES } from "./poses";
 
-const BLINK_INTERVAL_MS = 4_200;
-const BLINK_DURATION_MS = 130;
 const HOP_HEIGHT_RATIO = 0.07;
 
 /** The outfit that every bird wears unless it is given another. */
 export const BirdOutfitContext = createContext<BirdOutfit>("none");
-
-function useBlink(): boolean {
-  const isMotionReduced = useReducedMotion();
-  const [isBlinking, setIsBlinking] = useState(false);
-  useEffect(() => {
-    if (isMotionReduced) return;
-    const timer = setTimeout(
-      () => setIsBlinking(!isBlinking),
-      isBlinking ? BLINK_DURATION_MS : BLINK_INTERVAL_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [isBlinking, isMotionReduced]);
-  return isBlinking;
-}
 
 interface BirdProps {
   pose: BirdPose;
@@ -48,7 +32,6 @@ interface BirdProps {
 /** The animated bird on its sun. It is decorative: the text beside it carries the meaning. */
 export const Bird = memo(function Bird({ pose, size, outfit }: BirdProps): ReactElement {
   const accountOutfit = useContext(BirdOutfitContext);
-  const isBlinking = useBlink();
   const elevation = useSharedValue(0);
   const hopStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: -elevation.get() * size * HOP_HEIGHT_RATIO }],
@@ -65,12 +48,9 @@ export const Bird = memo(function Bird({ pose, size, outfit }: BirdProps): React
   return (
     <View aria-hidden style={styles.sun(size)} testID={`bird-${pose}`}>
       <Animated.View style={hopStyle}>
-        <BirdDrawing
-          pose={pose}
-          size={size}
-          outfit={outfit ?? accountOutfit}
-          isBlinking={isBlinking}
-        />
+        <BlinkProvider>
+          <BirdDrawing pose={pose} size={size} outfit={outfit ?? accountOutfit} />
+        </BlinkProvider>
       </Animated.View>
     </View>
   );
