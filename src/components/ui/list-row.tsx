@@ -7,7 +7,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { getReservedWidth, isTextOversized } from "@/styles/text-scale";
 import { type ColorName, TOKENS, type Tone } from "@/styles/themes";
 
-import { AppText } from "./app-text";
+import { AppText, type AppTextProps } from "./app-text";
 import { Icon, type IconName } from "./icon";
 import { IconTile } from "./icon-tile";
 import { PlainStyleSheet, PlainView } from "./plain-view";
@@ -34,6 +34,23 @@ export interface ListRowProps {
   onPress?: () => void;
   onLongPress?: () => void;
   testID?: string;
+}
+
+/** One line of both columns. Without `trailing` text it needs no container to lay out. */
+function TextLine({
+  text,
+  trailing,
+  ...textProps
+}: AppTextProps & { text: string; trailing: AppTextProps }): ReactElement {
+  if (!trailing.children) return <AppText {...textProps}>{text}</AppText>;
+  return (
+    <PlainView style={plainStyles.line}>
+      <AppText {...textProps} style={styles.leading(getReservedWidth(text))}>
+        {text}
+      </AppText>
+      <AppText {...trailing} style={styles.trailing} />
+    </PlainView>
+  );
 }
 
 const RowDivider = memo(function RowDivider({ isInset }: { isInset: boolean }): ReactElement {
@@ -63,36 +80,23 @@ export function ListRow({
     <>
       {icon && <IconTile name={icon} tone={tone} isOptional />}
       <PlainView style={plainStyles.lines}>
-        <PlainView style={plainStyles.line}>
-          <AppText variant="bodyStrong" style={styles.leading(getReservedWidth(title))}>
-            {title}
-          </AppText>
-          {!!value && (
-            <AppText variant="bodyStrong" color={valueColor} style={styles.trailing}>
-              {value}
-            </AppText>
-          )}
-        </PlainView>
+        <TextLine
+          variant="bodyStrong"
+          text={title}
+          trailing={{ children: value, variant: "bodyStrong", color: valueColor }}
+        />
         {!!(secondLine || detail) && (
-          <PlainView style={plainStyles.line}>
-            <AppText
-              variant="caption"
-              color="muted"
-              numberOfLines={subtitle ? undefined : 1}
-              style={styles.leading(getReservedWidth(secondLine))}
-            >
-              {secondLine}
-            </AppText>
-            {!!detail && (
-              <AppText
-                variant={detailColor ? "captionStrong" : "caption"}
-                color={detailColor ?? "muted"}
-                style={styles.trailing}
-              >
-                {detail}
-              </AppText>
-            )}
-          </PlainView>
+          <TextLine
+            variant="caption"
+            color="muted"
+            numberOfLines={subtitle ? undefined : 1}
+            text={secondLine}
+            trailing={{
+              children: detail,
+              variant: detailColor ? "captionStrong" : "caption",
+              color: detailColor ?? "muted",
+            }}
+          />
         )}
         {!!(subtitle && note) && (
           <AppText variant="caption" color="muted" numberOfLines={1}>
