@@ -1,8 +1,10 @@
-import { type ReactElement, type ReactNode, useDeferredValue, useEffect } from "react";
+import { type ReactElement, type ReactNode, useEffect } from "react";
 
 import { View } from "react-native";
 
 import { StyleSheet } from "react-native-unistyles";
+
+import { useTransitionValue } from "@/lib/use-transition-value";
 
 import { Dialog } from "./dialog";
 import { closeDialog, closeSheet, useOverlayStore } from "./overlays";
@@ -13,7 +15,7 @@ import { Toast } from "./toast";
 export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
   const { toast, dialog, sheet } = useOverlayStore();
   // A toast often accompanies a change of screen, which renders first.
-  const deferredToast = useDeferredValue(toast);
+  const deferredToast = useTransitionValue(toast);
   useEffect(
     () => () => {
       closeDialog();

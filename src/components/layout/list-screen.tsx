@@ -28,7 +28,7 @@ interface ListScreenProps<Item>
   onRefresh?: () => Promise<unknown>;
 }
 
-/** A screen around a virtualised list. `items` must not change in a transition or a deferred render. */
+/** A screen around a virtualised list. `items` must not change in a transition. */
 export function ListScreen<Item>({
   items,
   getKey,

@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect } from "react";
+import { useEffect } from "react";
 
 import { useIsFocused } from "expo-router";
 
@@ -7,6 +7,7 @@ import { type UseQueryOptions, type UseQueryResult, useQuery } from "@tanstack/r
 import { useAccount, useAccountState, useSyncStatus } from "@/data/hooks/use-account";
 import { type ReferralProgram, getReferralProgramContract } from "@/domain/earnings/callables";
 import type { Earnings } from "@/domain/earnings/records";
+import { useTransitionValue } from "@/lib/use-transition-value";
 import type { ReferralCounts } from "@/services/earnings/earnings-gateway";
 
 export const EARN_QUERY_PREFIX = ["earn"];
@@ -18,7 +19,7 @@ export const EARNINGS_QUERY_KEY = [...EARN_QUERY_PREFIX, "earnings"];
  */
 function useServerQuery<Data>(options: UseQueryOptions<Data>): UseQueryResult<Data> {
   // Deferred, so that the screen paints before its requests start.
-  const isFocused = useDeferredValue(useIsFocused());
+  const isFocused = useTransitionValue(useIsFocused());
   // A preloaded tab reads nothing until it is opened. It then stays enabled, since each enabling fetches.
   const query = useQuery({
     ...options,

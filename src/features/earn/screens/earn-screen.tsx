@@ -1,4 +1,4 @@
-import { type ReactElement, memo, useDeferredValue } from "react";
+import { type ReactElement, memo } from "react";
 
 import { router } from "expo-router";
 
@@ -23,6 +23,7 @@ import {
   useReferralCounts,
   useReferralProgram,
 } from "@/features/earn/hooks/use-earnings-queries";
+import { useTransitionValue } from "@/lib/use-transition-value";
 import type { ReferralCounts } from "@/services/earnings/earnings-gateway";
 
 interface EarnContentProps {
@@ -65,7 +66,7 @@ function EarnLoader(): ReactElement {
   const counts = useReferralCounts();
   const isLoaded = program.isSuccess && earnings.isSuccess && counts.isSuccess;
   // The responses can arrive during a tap, which then interrupts this render instead of waiting.
-  const shouldRender = useDeferredValue(isLoaded);
+  const shouldRender = useTransitionValue(isLoaded);
   return isLoaded && shouldRender ? (
     <EarnContent program={program.data} earnings={earnings.data} counts={counts.data} />
   ) : (

@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue } from "react";
+import { type ReactElement } from "react";
 
 import { router } from "expo-router";
 
@@ -11,6 +11,7 @@ import { useToday } from "@/data/hooks/use-account";
 import { formatCount } from "@/domain/money";
 import type { Obligation } from "@/domain/schemas/obligation";
 import { useHistoryModel } from "@/features/obligation-detail/hooks/use-history-model";
+import { useTransitionValue } from "@/lib/use-transition-value";
 
 import { HistoryRow } from "./history-row";
 
@@ -21,7 +22,7 @@ export function HistorySection({ obligation }: { obligation: Obligation }): Reac
   const { t } = useTranslation("obligationDetail");
   const today = useToday();
   const { value, error } = useHistoryModel(obligation);
-  const model = useDeferredValue(value);
+  const model = useTransitionValue(value);
   const entryCount = model?.entryCount ?? 0;
   const showAllAction = {
     label: t("history.showAll", { total: formatCount(entryCount) }),

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, memo, useDeferredValue } from "react";
+import { type ReactElement, type ReactNode, memo } from "react";
 
 import { useTranslation } from "react-i18next";
 
@@ -22,6 +22,7 @@ import { TrueCostCard } from "@/features/payoff/components/true-cost-card";
 import { RemindersSection } from "@/features/reminders/components/reminders-section";
 import { DoublePaymentBanner } from "@/features/sharing/components/double-payment-banner";
 import { SharingSection } from "@/features/sharing/components/sharing-section";
+import { useTransitionValue } from "@/lib/use-transition-value";
 
 const DetailSections = memo(function DetailSections({
   item,
@@ -42,7 +43,7 @@ const DetailSections = memo(function DetailSections({
 
 /** The balance and its actions render first, so a screen transition need not wait for the rest. */
 function DeferredSections({ item }: { item: ObligationItem }): ReactNode {
-  const deferredItem = useDeferredValue<ObligationItem | null>(item, null);
+  const deferredItem = useTransitionValue<ObligationItem | null>(item, null);
   return deferredItem && <DetailSections item={deferredItem} />;
 }
 
