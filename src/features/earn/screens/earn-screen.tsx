@@ -74,7 +74,7 @@ function EarnLoader(): ReactElement {
   );
 }
 
-export function EarnScreen(): ReactElement {
+export const EarnScreen = memo(function EarnScreen(): ReactElement {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
   return (
@@ -86,4 +86,4 @@ export function EarnScreen(): ReactElement {
       <EarnLoader />
     </Screen>
   );
-}
+});
