@@ -144,11 +144,13 @@ describe.each([
   });
 
   it("denies an edit by a member, of a server field, with an older time or of a deleted record", async () => {
-    const { member, debt, editDebt } = await setUpSharedDebt();
+    const { member, debt, updateDebt, editDebt } = await setUpSharedDebt();
     const laterTime = debt.updatedAt + 1;
     expect(await editDebt({ ownerId: member.userId }, member)).toBe("denied");
     expect(await editDebt({ memberIds: [] })).toBe("denied");
     expect(await editDebt({ updatedAt: debt.updatedAt - 1 })).toBe("denied");
+    // With members, the deletion's trigger would write the document during a later transaction.
+    await updateDebt({ memberIds: [], payerIds: [] });
     expect(await editDebt({ deleted: true })).toBe("allowed");
     expect(await editDebt({ updatedAt: laterTime })).toBe("denied");
     expect(await editDebt({ updatedAt: laterTime, restoredAt: debt.updatedAt })).toBe("denied");
